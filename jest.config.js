@@ -1,0 +1,42 @@
+const esmPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@dr.pogodin',
+  '@gorhom',
+  '@shopify/flash-list',
+  'nativewind',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+  'd3-',
+  'internmap',
+  'p-queue',
+  'p-timeout',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
+  testPathIgnorePatterns: ['<rootDir>/test/data/', '<rootDir>/test/timing/'],
+  transformIgnorePatterns: [`node_modules/(?!(${esmPackages.join('|')}))`],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/src/native/**'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+      testMatch: ['**/*.test.tsx', '**/src/native/**/*.test.ts'],
+    },
+  ],
+};

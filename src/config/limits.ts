@@ -1,0 +1,9 @@
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 2_000;
+export const MAX_CAPTION_LENGTH = 200;
+export const MAX_PHOTO_EDGE_PX = 1_600;
+export const MIN_COMPARE_COUNT = 2;
+export const MAX_COMPARE_COUNT = 4;
+export const MAX_SCORE_WEIGHT = 3;
+export const CACHE_LIFETIME_DAYS = 30;
+export const MAX_PASTED_TEXT_LENGTH = 10_000;

@@ -1,0 +1,54 @@
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+/** The source of a property's coordinates, best first. `municipality` has no coordinates. */
+export const LOCATION_PRECISIONS = [
+  'userCoordinates',
+  'listingPin',
+  'town',
+  'townWithoutChome',
+  'municipality',
+] as const;
+export type LocationPrecision = (typeof LOCATION_PRECISIONS)[number];
+
+/** Why a non-empty address resolved to no town. */
+export const ADDRESS_ISSUES = ['unrecognised', 'townNotFound', 'ambiguous'] as const;
+export type AddressIssue = (typeof ADDRESS_ISSUES)[number];
+
+export interface PropertyLocation {
+  prefectureCode: string | null;
+  municipalityCode: string | null;
+  /** Without the prefecture, such as 江東区 or 横浜市中区. */
+  municipalityName: string | null;
+  /** As the town table spells it, such as 豊洲二丁目. */
+  town: string | null;
+  lat: number | null;
+  lon: number | null;
+  locationPrecision: LocationPrecision | null;
+  addressIssue: AddressIssue | null;
+}
+
+export interface Municipality {
+  code: string;
+  name: string;
+  prefectureName: string;
+}
+
+export interface TownMatch extends Coordinates {
+  municipality: Municipality;
+  town: string;
+  precision: 'town' | 'townWithoutChome';
+}
+
+export type GeocodeResult =
+  | { kind: 'town'; match: TownMatch }
+  | { kind: 'municipality'; municipality: Municipality; candidates: TownMatch[] }
+  | { kind: 'ambiguous'; municipality: Municipality | null; candidates: TownMatch[] }
+  | { kind: 'unrecognised'; candidates: TownMatch[] };
+
+export interface Geocoder {
+  geocodeAddress: (address: string) => GeocodeResult;
+  findMunicipality: (municipalityCode: string) => Municipality | null;
+}
