@@ -1,0 +1,103 @@
+import { round } from 'es-toolkit';
+import {
+  LAST_OLD_SEISMIC_BUILT_YEAR,
+  LAST_UNCERTAIN_SEISMIC_BUILT_YEAR,
+  RESERVE_GUIDELINE_YEN_PER_M2,
+  TAX_AREA_THRESHOLDS,
+  TOWER_MIN_FLOOR_COUNT,
+} from '../../config/thresholds';
+import { CHECK_TOPICS } from '../../types/flag.types';
+import type { CheckOutcome, CheckResults, CheckTopic, Flag, MissingInput } from '../../types/flag.types';
+import type { HazardKind } from '../../types/hazard.types';
+import type { PropertyFacts } from '../../types/property.types';
+import type { PublicData } from '../../types/publicData.types';
+import { canWaterReachFloor } from '../hazards/waterReach';
+
+const WATER_HAZARDS: HazardKind[] = ['flood', 'stormSurge', 'tsunami'];
+const NOT_FLAGGED: CheckOutcome = { status: 'notFlagged' };
+
+function createFlaggedOutcome(flag: Flag): CheckOutcome {
+  return { status: 'flagged', flag };
+}
+
+function createUnknownOutcome(missingInput: MissingInput): CheckOutcome {
+  return { status: 'unknown', missingInput };
+}
+
+function checkWaterReach({ floor }: PropertyFacts, { hazards }: PublicData): CheckOutcome {
+  if (floor !== null) {
+    const reachingHazards = WATER_HAZARDS.filter((hazard) => {
+      const { zone } = hazards[hazard];
+      return zone?.kind === 'depth' && canWaterReachFloor(zone, floor);
+    });
+    if (reachingHazards.length > 0) {
+      return createFlaggedOutcome({ kind: 'waterReach', floor, hazards: reachingHazards });
+    }
+  }
+  const zoneKinds = WATER_HAZARDS.map((hazard) => hazards[hazard].zone?.kind);
+  if (floor === null && zoneKinds.includes('depth')) return createUnknownOutcome('floor');
+  const isEveryDepthKnown = zoneKinds.every((kind) => kind === 'depth' || kind === 'outside');
+  return isEveryDepthKnown ? NOT_FLAGGED : createUnknownOutcome('hazardData');
+}
+
+function checkSeismicStandard({ builtYear }: PropertyFacts): CheckOutcome {
+  if (builtYear > LAST_UNCERTAIN_SEISMIC_BUILT_YEAR) return NOT_FLAGGED;
+  const kind = builtYear > LAST_OLD_SEISMIC_BUILT_YEAR ? 'uncertainSeismicStandard' : 'oldSeismicStandard';
+  return createFlaggedOutcome({ kind, builtYear });
+}
+
+function checkTenure({ landTenure }: PropertyFacts): CheckOutcome {
+  if (landTenure === null) return createUnknownOutcome('landTenure');
+  return landTenure === 'leasehold' ? createFlaggedOutcome({ kind: 'leasehold' }) : NOT_FLAGGED;
+}
+
+function checkReserve({ repairFundYen, areaM2, floor, totalFloors }: PropertyFacts): CheckOutcome {
+  if (repairFundYen === null) return createUnknownOutcome('repairFundYen');
+  // Rounded down, so a flagged amount never displays as the guideline itself; `round` drops float error.
+  const yenPerM2 = Math.floor(round(repairFundYen / areaM2, 6));
+  const { standard, tower } = RESERVE_GUIDELINE_YEN_PER_M2;
+  const isTower = (totalFloors ?? floor ?? 0) >= TOWER_MIN_FLOOR_COUNT;
+  const { min, max } = isTower ? tower : standard;
+  if (yenPerM2 < min) {
+    return createFlaggedOutcome({
+      kind: 'lowReserve',
+      yenPerM2,
+      guidelineMinYenPerM2: min,
+      guidelineMaxYenPerM2: max,
+    });
+  }
+  return totalFloors === null && yenPerM2 < tower.min ? createUnknownOutcome('totalFloors') : NOT_FLAGGED;
+}
+
+function checkTaxArea({ areaM2 }: PropertyFacts): CheckOutcome {
+  const match = TAX_AREA_THRESHOLDS.find(
+    ({ thresholdM2, listedAreaLimitM2 }) => areaM2 >= thresholdM2 && areaM2 < listedAreaLimitM2,
+  );
+  if (!match) return NOT_FLAGGED;
+  return createFlaggedOutcome({ kind: 'nearTaxArea', areaM2, thresholdM2: match.thresholdM2 });
+}
+
+const CHECKS: Record<CheckTopic, (property: PropertyFacts, publicData: PublicData) => CheckOutcome> = {
+  water: checkWaterReach,
+  seismic: checkSeismicStandard,
+  tenure: checkTenure,
+  reserve: checkReserve,
+  taxArea: checkTaxArea,
+};
+
+/** Each topic appears in exactly one of the three lists. */
+export function runChecks(property: PropertyFacts, publicData: PublicData): CheckResults {
+  const results: CheckResults = { flags: [], unknownChecks: [], notFlaggedTopics: [] };
+  for (const topic of CHECK_TOPICS) {
+    const outcome = CHECKS[topic](property, publicData);
+    if (outcome.status === 'flagged') results.flags.push(outcome.flag);
+    if (outcome.status === 'notFlagged') results.notFlaggedTopics.push(topic);
+    if (outcome.status === 'unknown')
+      results.unknownChecks.push({ topic, missingInput: outcome.missingInput });
+  }
+  return results;
+}
+
+export function findFlags(property: PropertyFacts, publicData: PublicData): Flag[] {
+  return runChecks(property, publicData).flags;
+}
