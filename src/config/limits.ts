@@ -7,3 +7,22 @@ export const MAX_COMPARE_COUNT = 4;
 export const MAX_SCORE_WEIGHT = 3;
 export const CACHE_LIFETIME_DAYS = 30;
 export const MAX_PASTED_TEXT_LENGTH = 10_000;
+export const MAX_EXPORT_FILE_BYTES = 40_000_000;
+/** Above the export limit, because re-saving a file with indentation makes it larger. */
+export const MAX_IMPORT_FILE_BYTES = 50_000_000;
+export const MAX_IMPORT_NESTING_DEPTH = 32;
+export const MAX_EXPORT_PART_COUNT = 1_000;
+/** Bounds every text field of a record that has no limit of its own. */
+export const MAX_RECORD_TEXT_LENGTH = 1_000;
+export const MAX_PRICE_HISTORY_COUNT = 1_000;
+/** At most 1.5 MB as UTF-8. Android writes a row above 2 MB and then cannot read it. */
+export const MAX_STORED_VALUE_LENGTH = 500_000;
+export const MAX_PHOTOS_PER_PICK = 20;
+export const MAX_NUMBER_INPUT_LENGTH = 40;
+export const MAX_LAYOUT_LENGTH = 30;
+export const MAX_STATION_LENGTH = 40;
+/** Captured listing pages are 150–300 KB. */
+export const MAX_LISTING_PAGE_BYTES = 3_000_000;
+export const MAX_LISTING_CELL_LENGTH = 2_000;
+export const MAX_LISTING_NESTING_DEPTH = 100;
+export const MAX_ADDRESS_LENGTH = 200;
