@@ -45,3 +45,31 @@ export interface ZoningReading {
 }
 
 export type ZoningGroup = 'residential' | 'commercial' | 'industrial';
+
+/** GeoJSON order. */
+export type Position = [lon: number, lat: number];
+
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** A Web Mercator tile at the zoom level that the app requests. */
+export interface Tile {
+  x: number;
+  y: number;
+}
+
+export interface Shape {
+  /** The closed rings of one polygon, holes included, or one open line. */
+  paths: Position[][];
+  isArea: boolean;
+}
+
+export interface TileFeature {
+  properties: Record<string, unknown>;
+  bounds: Bounds;
+  shapes: Shape[];
+}
