@@ -63,7 +63,9 @@ export function parseGroundRentCell(text: string): number | null {
 }
 
 export function parseAreaCell(text: string): number | null {
-  const match = /^約?(\d{1,4}(?:\.\d{1,4})?)(?:m2|平米)(?![~〜・]\d)/.exec(normalizeForSearch(text));
+  const match = /^約?(\d{1,4}(?:\.\d{1,4})?)(?:m2|平米)(?!(?:\([^()]{0,20}\)){0,2}[~〜・]\d)/.exec(
+    normalizeForSearch(text),
+  );
   return match ? Number(match[1]) : null;
 }
 

@@ -7,6 +7,7 @@ export type DataCells = Map<string, string>;
 const DATA_TABLE_START_PATTERN = /<table\s[^<>]*summary=["']?表/gi;
 const TABLE_END_PATTERN = /<\/table/gi;
 const LINK_CAPTION_PATTERN = /\[[\s□■]*(?:支払シミュレーション|周辺環境|乗り換え案内)\s*\]/g;
+const NON_BLANK_LINE_PATTERN = /\S[^\n]*/g;
 const LINE_BREAK_TAGS = new Set(['br', 'div', 'p', 'ul', 'li']);
 const HIDDEN_TEXT_TAGS = new Set(['script', 'style']);
 
@@ -35,11 +36,8 @@ function cleanLabel(text: string): string {
 
 /** `-` is SUUMO's "not stated". */
 function cleanValue(text: string): string {
-  const lines = text.replace(LINK_CAPTION_PATTERN, '').split('\n');
-  const value = lines
-    .map((line) => line.trim())
-    .filter((line) => line !== '')
-    .join('\n');
+  const lines = text.replace(LINK_CAPTION_PATTERN, '').match(NON_BLANK_LINE_PATTERN) ?? [];
+  const value = lines.map((line) => line.trimEnd()).join('\n');
   return value === '-' ? '' : value.slice(0, MAX_LISTING_CELL_LENGTH);
 }
 
