@@ -29,3 +29,4 @@ export const MAX_ADDRESS_LENGTH = 200;
 /** A lowland flood tile or a year of a large ward's sales is 3–10 million characters. */
 export const MAX_MINISTRY_BODY_LENGTH = 32_000_000;
 export const MAX_DEPTH_LABEL_LENGTH = 100;
+export const MAX_TOWN_CANDIDATE_COUNT = 30;

@@ -40,6 +40,8 @@ export interface TownMatch extends Coordinates {
   municipality: Municipality;
   town: string;
   precision: 'town' | 'townWithoutChome';
+  /** Set on candidates that share a name, to distinguish them. */
+  nearbyTown?: string;
 }
 
 export type GeocodeResult =
@@ -51,4 +53,35 @@ export type GeocodeResult =
 export interface Geocoder {
   geocodeAddress: (address: string) => GeocodeResult;
   findMunicipality: (municipalityCode: string) => Municipality | null;
+  /** Empty for an unknown code. */
+  listTownPoints: (municipalityCode: string) => Coordinates[];
 }
+
+export interface Town extends Coordinates {
+  name: string;
+}
+
+export interface TownTable {
+  listMunicipalities: () => Municipality[];
+  /** Empty for an unknown code. */
+  readTowns: (municipalityCode: string) => Town[];
+  /** The codes of the municipalities that have a town whose name contains `text`. */
+  searchTownNames: (text: string) => string[];
+}
+
+/** The exports of the generated module. Rows are separated by a line feed and columns by a comma. */
+export interface Geodata {
+  /** Rows of code, prefecture name and municipality name. */
+  readMunicipalityRows: () => string;
+  readTownNameRows: (municipalityCode: string) => string;
+  /** Rows of latitude and longitude, in the order of the names. */
+  readTownPointRows: (municipalityCode: string) => string;
+}
+
+export type CoordinatesParseIssue =
+  'unreadable' | 'shortLink' | 'linkWithoutPoint' | 'swapped' | 'outsideJapan';
+
+/** Why pasted coordinates are refused. */
+export type CoordinatesIssue =
+  | { reason: CoordinatesParseIssue | 'addressMissing' }
+  | { reason: 'tooFar'; areaName: string; distanceM: number };

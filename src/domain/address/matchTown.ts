@@ -1,0 +1,91 @@
+import type { TownMatch } from '../../types/location.types';
+import type { TownEntry, TownIndex } from './townIndex';
+
+const KYOTO_CITY_CODE = /^261/;
+/** Everything up to the last direction: 寺町通御池上る, 四条通烏丸東入ル, 東入二筋目. */
+const KYOTO_DIRECTIONS = /^.*(?:[上下]ケ?[るル]|[東西南北]入[るルりリ]?|\d筋目)/;
+/** The end of the address, a block or lot number, or other text that cannot continue a name. */
+const NAME_BOUNDARY = /^(?:$|[^\u3005\u3041-\u30ff\u4e00-\u9fff]|[百千]\d)/;
+
+/** How well a town explains the text, worst first. */
+const QUALITY = {
+  /** The name is followed by an unknown one, normally a 小字. */
+  prefix: 1,
+  /** The town has chome, but not the one that the text gives. */
+  unknownChome: 2,
+  loose: 3,
+  exact: 4,
+};
+
+export interface ScoredMatch {
+  match: TownMatch;
+  quality: number;
+}
+
+interface Occurrence extends ScoredMatch {
+  length: number;
+}
+
+/** Keeps every item that has the highest score. */
+export function keepBest<Item>(items: Item[], getScore: (item: Item) => number): Item[] {
+  const bestScore = Math.max(...items.map(getScore));
+  return items.filter((item) => getScore(item) === bestScore);
+}
+
+function rateExactMatch({ key, match }: TownEntry, remainder: string): number | null {
+  if (match.precision === 'townWithoutChome') {
+    if (!NAME_BOUNDARY.test(remainder)) return null;
+    return /^\d/.test(remainder) ? QUALITY.unknownChome : QUALITY.exact;
+  }
+  return NAME_BOUNDARY.test(remainder) || key.endsWith('丁目') ? QUALITY.exact : QUALITY.prefix;
+}
+
+function findExactOccurrences(entries: TownEntry[], text: string): Occurrence[] {
+  return entries.flatMap((entry) => {
+    const length = entry.getExactPattern().exec(text)?.[0].length;
+    const quality = length && rateExactMatch(entry, text.slice(length));
+    return length && quality ? [{ match: entry.match, quality, length }] : [];
+  });
+}
+
+function findLooseOccurrences(entries: TownEntry[], text: string): Occurrence[] {
+  return entries.flatMap(({ match, getLoosePattern }) => {
+    const length = getLoosePattern().exec(text)?.[0].length;
+    return length && NAME_BOUNDARY.test(text.slice(length))
+      ? [{ match, quality: QUALITY.loose, length }]
+      : [];
+  });
+}
+
+/** The longest exact spelling wins. A loose spelling is tried only when that leaves text unexplained. */
+function matchStart(townIndex: TownIndex, text: string): ScoredMatch[] {
+  const entries = townIndex.entriesByInitial[text.charAt(0)] ?? [];
+  const exactMatches = keepBest(findExactOccurrences(entries, text), ({ length }) => length);
+  if (exactMatches.some(({ quality }) => quality === QUALITY.exact)) return exactMatches;
+
+  const exactLength = exactMatches[0]?.length ?? 0;
+  const looseMatches = findLooseOccurrences(entries, text).filter(({ length }) => length > exactLength);
+  return looseMatches.length > 0 ? keepBest(looseMatches, ({ length }) => length) : exactMatches;
+}
+
+/** A Kyoto address names the streets first. Without a direction word, the town starts somewhere after 通. */
+function matchAfterStreets(townIndex: TownIndex, text: string): ScoredMatch[] {
+  const textAfterDirections = text.replace(KYOTO_DIRECTIONS, '');
+  const directMatches = matchStart(townIndex, textAfterDirections);
+  if (directMatches.some(({ quality }) => quality === QUALITY.exact)) return directMatches;
+
+  const streetEndIndex = textAfterDirections.indexOf('通');
+  for (let index = streetEndIndex + 1; streetEndIndex >= 0 && index < textAfterDirections.length; index++) {
+    const matches = matchStart(townIndex, textAfterDirections.slice(index));
+    if (matches.some(({ match, quality }) => quality === QUALITY.exact && match.town.endsWith('町')))
+      return matches;
+  }
+  return directMatches;
+}
+
+/** Finds the towns that best explain `text`, the normalized address after the municipality. */
+export function matchTown(townIndex: TownIndex, municipalityCode: string, text: string): ScoredMatch[] {
+  return KYOTO_CITY_CODE.test(municipalityCode)
+    ? matchAfterStreets(townIndex, text)
+    : matchStart(townIndex, text);
+}
