@@ -25,16 +25,18 @@ export interface PhotoFiles {
   deleteFile: (fileName: string) => Promise<void>;
 }
 
-/** Already resized to a long edge of at most 1,600 px. */
+/** Already resized to a long edge of at most 1,600 px. JPEG, except that a PNG or GIF keeps its format. */
 export interface PickedImage {
   uri: string;
   width: number;
   height: number;
 }
 
+export type ImagePickFailure = 'permissionDenied' | 'cameraUnavailable' | 'diskFull' | 'failed';
+
 export type ImagePickResult =
-  | { kind: 'picked'; images: PickedImage[] }
-  | { kind: 'cancelled' | 'permissionDenied' | 'cameraUnavailable' | 'failed' };
+  /** `skippedCount` selected images could not be read or resized. */
+  { kind: 'picked'; images: PickedImage[]; skippedCount?: number } | { kind: 'cancelled' | ImagePickFailure };
 
 export interface ImagePicker {
   takePhoto: () => Promise<ImagePickResult>;
@@ -48,17 +50,20 @@ export interface SharedFile {
   text: string;
 }
 
+/** Android does not report a cancellation, so there `shared` means only that the share sheet opened. */
 export type ShareOutcome = 'shared' | 'cancelled';
 
 export interface Sharing {
   shareText: (text: string) => Promise<ShareOutcome>;
+  /** Rejects with `StorageError` when the temporary file cannot be written. */
   shareFile: (file: SharedFile) => Promise<ShareOutcome>;
 }
 
 export interface PickedDocument {
   fileName: string;
+  /** 0 when the document provider does not state a size. */
   byteCount: number;
-  /** Decodes as UTF-8. */
+  /** Decodes as UTF-8. The first call keeps a copy, so later calls still succeed. */
   readText: () => Promise<string>;
 }
 

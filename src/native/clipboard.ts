@@ -1,0 +1,6 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+import type { Clipboard } from '../types/device.types';
+
+export const clipboard: Clipboard = {
+  readText: () => NativeClipboard.getString(),
+};
