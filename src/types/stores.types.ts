@@ -22,9 +22,22 @@ export interface NotebookState {
   unreadableRecords: UnreadableRecord[];
 }
 
+/** The notebook's state and its write queue. For actions and services; screens use `Stores`. */
+export interface Notebook {
+  store: StoreApi<NotebookState>;
+  load: () => Promise<void>;
+  /** Runs `write` after every earlier write, with the state they left. Calls must not be nested. */
+  runWrite: <Result>(write: (state: NotebookState) => Promise<Result>) => Promise<Result>;
+  /** Writes to storage, then to the state. Call it inside `runWrite`. */
+  commitRecords: (records: Partial<NotebookRecords>) => Promise<void>;
+  /** Removes the cache entries that no property uses. Never rejects: the next start repeats it. */
+  pruneCache: () => Promise<void>;
+}
+
 export type ApiKeyStatus = 'loading' | 'missing' | 'available' | 'rejected';
 
 export interface ConnectionState {
+  /** False without a network, and while the ministry is unreachable over the present one. */
   isOnline: boolean;
   apiKeyStatus: ApiKeyStatus;
   apiKeySource: 'publisher' | 'user' | null;
