@@ -1,4 +1,4 @@
-import type { Structure } from './property.types';
+import type { Property, Structure } from './property.types';
 
 /** `01`: the ministry's survey of buyers. `02`: closed sales that brokers report. Never pooled. */
 export const PRICE_CLASSES = ['01', '02'] as const;
@@ -46,3 +46,6 @@ export interface MarketSummary {
   estimate: PriceEstimate | null;
   closestSales: Sale[];
 }
+
+/** What the market rules know about the user's unit. */
+export type MarketSubject = Pick<Property, 'town' | 'areaM2' | 'builtYear' | 'layout' | 'structure'>;

@@ -1,0 +1,36 @@
+import { groupBy } from 'es-toolkit';
+import type { MarketSubject, MarketSummary, Sale, SalesData, TrendPoint } from '../../types/market.types';
+import type { Property } from '../../types/property.types';
+import { estimatePrice } from '../estimate/estimatePrice';
+import { calculateMedianUnitPriceYen, MIN_COMPARABLE_COUNT, selectComparables } from './comparables';
+import { getWindowQuarters } from './salesWindow';
+import { sortBySimilarity } from './similarity';
+
+const CLOSEST_SALE_COUNT = 3;
+
+/** Changes with every input of `summarizeMarket` that belongs to the property. The price is not one. */
+export function getMarketKey(property: MarketSubject & Pick<Property, 'municipalityCode'>): string {
+  const { municipalityCode, town, areaM2, builtYear, layout, structure } = property;
+  return JSON.stringify([municipalityCode, town, areaM2, builtYear, layout, structure]);
+}
+
+/** The price model is fitted once per `salesData` object, so pass the same object for each property. */
+export function summarizeMarket(salesData: SalesData, subject: MarketSubject, today: Date): MarketSummary {
+  const { priceClass, sales } = selectComparables(salesData, subject.builtYear);
+  return {
+    medianUnitPriceYen: sales.length >= MIN_COMPARABLE_COUNT ? calculateMedianUnitPriceYen(sales) : null,
+    comparableCount: sales.length,
+    priceClass,
+    trend: calculateTrend(sales, getWindowQuarters(salesData.latestQuarter)),
+    estimate: estimatePrice(salesData, subject, today),
+    closestSales: sortBySimilarity(sales, subject).slice(0, CLOSEST_SALE_COUNT),
+  };
+}
+
+function calculateTrend(sales: Sale[], quarters: string[]): TrendPoint[] {
+  const salesByQuarter = groupBy(sales, (sale) => sale.quarter);
+  return quarters.map((quarter) => ({
+    quarter,
+    medianUnitPriceYen: calculateMedianUnitPriceYen(salesByQuarter[quarter] ?? []),
+  }));
+}
