@@ -1,5 +1,4 @@
-import { mean, median, sum } from 'd3-array';
-import { clamp } from 'es-toolkit';
+import { clamp, meanBy, sumBy } from 'es-toolkit';
 import { CholeskyDecomposition, Matrix, WrapperMatrix1D } from 'ml-matrix';
 import { getGroupKey, type Grouping, GROUPINGS } from './peerGroups';
 import { calculateTermValues, TERM_PENALTIES } from './priceTerms';
@@ -41,8 +40,8 @@ export interface Prediction {
 
 /** Backfitting: the curve and the premiums take turns to absorb the residuals that the others leave. */
 export function fitPriceModel(units: SoldUnit[]): PriceModel {
-  const referenceQuarterIndex = mean(units, (unit) => unit.quarterIndex) ?? 0;
-  const baseLevel = median(units, (unit) => unit.logUnitPrice) ?? 0;
+  const referenceQuarterIndex = meanBy(units, (unit) => unit.quarterIndex);
+  const baseLevel = meanBy(units, (unit) => unit.logUnitPrice);
   const observations = units.map((unit) => ({ unit, residual: unit.logUnitPrice - baseLevel }));
   const groupTables = GROUPINGS.map((grouping) => createGroupTable(grouping, observations));
   const curve = createCurve(units, referenceQuarterIndex);
@@ -59,7 +58,7 @@ export function fitPriceModel(units: SoldUnit[]): PriceModel {
 export function predictPrice(model: PriceModel, unit: Unit): Prediction {
   const termValues = calculateTermValues(unit, model.referenceQuarterIndex);
   let logUnitPrice =
-    model.baseLevel + sum(termValues, (value, index) => value * model.coefficients.get(index, 0));
+    model.baseLevel + sumBy(termValues, (value, index) => value * model.coefficients.get(index, 0));
   let errorVariance = 1;
   for (const { grouping, groups } of model.groupTables) {
     const key = getGroupKey(grouping, unit);

@@ -1,4 +1,4 @@
-import { quantile } from 'd3-array';
+import { percentile } from 'es-toolkit';
 import { calculateUnitDistance } from '../market/similarity';
 import { fitPriceModel, predictPrice } from './priceModel';
 import type { SoldUnit, Unit } from './unit';
@@ -7,7 +7,7 @@ import type { SoldUnit, Unit } from './unit';
  * Above the range's 80%, because the held-out sales directly follow the fitted ones, whereas today is two or
  * three quarters after the latest sale.
  */
-const ERROR_QUANTILE = 0.85;
+const ERROR_PERCENTILE = 85;
 const HOLDOUT_SHARE = 1 / 3;
 /** Errors depend on age and size, so the range comes from this many errors of the most similar units. */
 const SIMILAR_ERROR_COUNT = 100;
@@ -35,5 +35,8 @@ export function calculateErrorBound(errors: HoldoutError[], unit: Unit): number 
     .map((error) => ({ scaledError: error.scaledError, distance: calculateUnitDistance(error.unit, unit) }))
     .sort((a, b) => a.distance - b.distance)
     .slice(0, SIMILAR_ERROR_COUNT);
-  return quantile(similarErrors, ERROR_QUANTILE, (error) => error.scaledError) ?? 0;
+  return percentile(
+    similarErrors.map((error) => error.scaledError),
+    ERROR_PERCENTILE,
+  );
 }

@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { medianBy } from 'es-toolkit';
 import type { PriceClass, Sale, SalesData } from '../../types/market.types';
 import { selectWindowSales } from './salesWindow';
 
@@ -36,6 +36,5 @@ export function calculateSaleUnitPriceYen(sale: Sale): number {
 
 /** Rounded to whole yen. `null` for an empty list. */
 export function calculateMedianUnitPriceYen(sales: Sale[]): number | null {
-  const medianYen = median(sales, calculateSaleUnitPriceYen);
-  return medianYen === undefined ? null : Math.round(medianYen);
+  return sales.length === 0 ? null : Math.round(medianBy(sales, calculateSaleUnitPriceYen));
 }
