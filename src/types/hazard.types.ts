@@ -70,6 +70,8 @@ export interface Shape {
 
 export interface TileFeature {
   properties: Record<string, unknown>;
-  bounds: Bounds;
   shapes: Shape[];
 }
+
+/** Returns the features of one tile whose bounding box intersects `bounds`. */
+export type FeatureSearch = (bounds: Bounds) => TileFeature[];

@@ -102,6 +102,12 @@ function parseMember(member: unknown): (Shape | null)[] {
 
 /** `null` when any part of the geometry is invalid. An unclosed ring is closed. */
 export function parseShapes(geometry: unknown): Shape[] | null {
-  const shapes = getMembers(geometry).flatMap(parseMember);
-  return shapes.every((shape) => shape !== null) ? shapes : null;
+  const shapes: Shape[] = [];
+  for (const member of getMembers(geometry)) {
+    for (const shape of parseMember(member)) {
+      if (shape === null) return null;
+      shapes.push(shape);
+    }
+  }
+  return shapes;
 }

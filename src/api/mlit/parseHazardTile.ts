@@ -1,6 +1,5 @@
 import { memoize } from 'es-toolkit';
 import { parseDepthBand } from '../../domain/hazards/depthBand';
-import { getGridBounds } from '../../domain/hazards/gridLayout';
 import type { HazardTile } from '../../domain/hazards/hazardTile';
 import {
   createDepthReading,
@@ -10,8 +9,7 @@ import {
   createUnclassifiedReading,
 } from '../../domain/hazards/readings';
 import type { HazardKind, HazardReading, Tile } from '../../types/hazard.types';
-import type { HazardQuery } from '../../types/publicData.types';
-import { parseTileFeatures } from './parseTile';
+import { parseTile } from './parseTile';
 
 /** The feature property that holds each layer's depth or class. */
 export const CLASS_PROPERTIES: Record<HazardKind, string> = {
@@ -63,12 +61,12 @@ function classifyValue(hazard: HazardKind, classValue: unknown): HazardReading {
   return reading ?? createUnclassifiedReading(hazard);
 }
 
-export function parseHazardTile(body: string, tile: Tile, { hazard, point }: HazardQuery): HazardTile {
+export function parseHazardTile(body: string, tile: Tile, hazard: HazardKind): HazardTile {
   // Thousands of features share a few class values.
   const classifyOnce = memoize((classValue: unknown) => classifyValue(hazard, classValue));
   return {
     tile,
-    features: parseTileFeatures(body, getGridBounds(point)),
+    searchFeatures: parseTile(body),
     classifyFeature: ({ properties }) => classifyOnce(properties[CLASS_PROPERTIES[hazard]]),
   };
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { findFeaturesAt, getPointBounds } from '../../domain/hazards/geometry';
+import { findFeaturesAt } from '../../domain/hazards/geometry';
 import { findUseDistrictId, getUseDistrict } from '../../domain/hazards/zoningGroup';
 import type { TileFeature, ZoningReading } from '../../types/hazard.types';
 import type { Coordinates } from '../../types/location.types';
 import { PublicDataError } from '../../utils/errors';
-import { parseTileFeatures } from './parseTile';
+import { parseTile } from './parseTile';
 
 const MAX_DISTRICT_NAME_LENGTH = 40;
 
@@ -46,7 +46,7 @@ function readDistrict(feature: TileFeature): ZoningReading | null {
 }
 
 export function parseZoningTile(body: string, point: Coordinates): ZoningReading {
-  const matches = findFeaturesAt(parseTileFeatures(body, getPointBounds(point)), point);
+  const matches = findFeaturesAt(parseTile(body), point);
   if (matches.length === 0) return NO_DISTRICT;
 
   const district = matches.map(readDistrict).find((reading) => reading !== null);

@@ -70,7 +70,7 @@ export function createPublicDataClient(options: Partial<RequesterOptions> = {}):
 
     async fetchHazard(apiKey, query) {
       const tile = getTileAt(query.point);
-      const hazardTile = parseHazardTile(await fetchTile(apiKey, query.hazard, tile), tile, query);
+      const hazardTile = parseHazardTile(await fetchTile(apiKey, query.hazard, tile), tile, query.hazard);
       return {
         reading: readHazardAtPoint(hazardTile, query),
         grid: addTileToGrid(createUnreadGrid(), hazardTile, query),
@@ -82,7 +82,7 @@ export function createPublicDataClient(options: Partial<RequesterOptions> = {}):
       for (const tile of findUnreadTiles(grid, query.point)) {
         try {
           const body = await fetchTile(apiKey, query.hazard, tile, 'low');
-          filledGrid = addTileToGrid(filledGrid, parseHazardTile(body, tile, query), query);
+          filledGrid = addTileToGrid(filledGrid, parseHazardTile(body, tile, query.hazard), query);
         } catch (error) {
           // The cells of a failed tile stay unread. A rejected key would fail every other tile too.
           if (!(error instanceof PublicDataError) || error.reason === 'keyRejected') throw error;

@@ -38,7 +38,9 @@ export function createRequestQueue(intervalMs: number): RequestQueue {
       return requests.add(() => waitForStart(priority).then(sendRequest), { priority, throwOnTimeout: true });
     },
     pause(durationMs) {
-      void starts.add(() => delay(durationMs), { priority: PRIORITIES.pause });
+      // The delay starts now, so that the pauses of several throttled requests overlap and do not add up.
+      const resumption = delay(durationMs);
+      void starts.add(() => resumption, { priority: PRIORITIES.pause });
     },
   };
 }

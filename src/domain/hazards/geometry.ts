@@ -1,10 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import type { Bounds, Position, TileFeature } from '../../types/hazard.types';
+import type { Bounds, FeatureSearch, Position, TileFeature } from '../../types/hazard.types';
 import type { Coordinates } from '../../types/location.types';
-
-export function getPointBounds({ lat, lon }: Coordinates): Bounds {
-  return { west: lon, south: lat, east: lon, north: lat };
-}
 
 export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
   return (
@@ -26,15 +22,11 @@ export function createRectangleRing({ west, south, east, north }: Bounds): Posit
 }
 
 /** A point on a boundary is inside, so that it cannot fall between two adjacent polygons. */
-export function findFeaturesAt(features: TileFeature[], point: Coordinates): TileFeature[] {
-  const pointBounds = getPointBounds(point);
-  const position = [point.lon, point.lat];
-  return features.filter(
-    ({ bounds, shapes }) =>
-      doBoundsIntersect(bounds, pointBounds) &&
-      shapes.some(
-        ({ paths, isArea }) =>
-          isArea && booleanPointInPolygon(position, { type: 'Polygon', coordinates: paths }),
-      ),
+export function findFeaturesAt(searchFeatures: FeatureSearch, { lat, lon }: Coordinates): TileFeature[] {
+  return searchFeatures({ west: lon, south: lat, east: lon, north: lat }).filter(({ shapes }) =>
+    shapes.some(
+      ({ paths, isArea }) =>
+        isArea && booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates: paths }),
+    ),
   );
 }

@@ -22,7 +22,7 @@ export interface GridRegion {
 }
 
 /** Equirectangular: over 660 m the distortion is a few centimetres. */
-export function getGridBounds({ lat, lon }: Coordinates): Bounds {
+function getGridBounds({ lat, lon }: Coordinates): Bounds {
   const halfHeight = (GRID_SIZE * CELL_SIZE_M) / 2 / METRES_PER_DEGREE_OF_LATITUDE;
   const halfWidth = halfHeight / Math.cos((lat * Math.PI) / 180);
   return { west: lon - halfWidth, south: lat - halfHeight, east: lon + halfWidth, north: lat + halfHeight };

@@ -1,4 +1,4 @@
-import type { HazardGrid, HazardReading, Tile, TileFeature } from '../../types/hazard.types';
+import type { FeatureSearch, HazardGrid, HazardReading, Tile, TileFeature } from '../../types/hazard.types';
 import type { HazardQuery } from '../../types/publicData.types';
 import { findFeaturesAt } from './geometry';
 import { getCellIndexes, getGridRegion } from './gridLayout';
@@ -6,10 +6,10 @@ import { CELL_VALUES, GRID_SIZE, UNREAD_CELL, getGridCells, getPrecedence } from
 import { paintShape } from './rasterize';
 import { createUnmatchedReading } from './readings';
 
-/** The features of one tile that may touch the grid, with the rule that reads their properties. */
+/** The features of one tile, with the rule that reads their properties. */
 export interface HazardTile {
   tile: Tile;
-  features: TileFeature[];
+  searchFeatures: FeatureSearch;
   classifyFeature: (feature: TileFeature) => HazardReading;
 }
 
@@ -27,10 +27,10 @@ function selectWorseReading(first: HazardReading, second: HazardReading): Hazard
 
 /** Polygons overlap, one set per river and red zones inside yellow ones, so the worst match is taken. */
 export function readHazardAtPoint(
-  { features, classifyFeature }: HazardTile,
+  { searchFeatures, classifyFeature }: HazardTile,
   query: HazardQuery,
 ): HazardReading {
-  return findFeaturesAt(features, query.point)
+  return findFeaturesAt(searchFeatures, query.point)
     .map((feature) => classifyFeature(feature))
     .reduce(selectWorseReading, createUnmatchedReading(query.hazard, query.municipalityCode));
 }
@@ -40,7 +40,7 @@ export function addTileToGrid(grid: HazardGrid, hazardTile: HazardTile, query: H
   const region = getGridRegion(query.point, hazardTile.tile);
   const unmatchedPrecedence = getPrecedence(createUnmatchedReading(query.hazard, query.municipalityCode));
   const raster = { ...region, precedences: new Uint8Array(GRID_SIZE * GRID_SIZE).fill(unmatchedPrecedence) };
-  for (const feature of hazardTile.features) {
+  for (const feature of hazardTile.searchFeatures(region.gridBounds)) {
     const precedence = getPrecedence(hazardTile.classifyFeature(feature));
     for (const shape of feature.shapes) paintShape(raster, shape, precedence);
   }
