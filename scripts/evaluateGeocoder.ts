@@ -1,16 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import Papa from 'papaparse';
-import { z } from 'zod';
 import { createGeocoder } from '../src/domain/address/geocoder';
 import type { Geocoder, GeocodeResult } from '../src/types/location.types';
+import { parseAddressCases } from './geodata/addressCases';
 import { loadRealTownTable } from './geodata/realTownTable';
 
 const MIN_CORRECT_RATIO = 0.985;
 const MAX_WRONG_RATIO = 0.002;
 const MIN_RESOLVED_RATIO = 0.99;
-
-const casesSchema = z.array(z.object({ input: z.string(), municipalityCode: z.string(), town: z.string() }));
 
 interface Evaluation {
   counts: Record<string, number>;
@@ -23,12 +20,9 @@ function describeResult(result: GeocodeResult): string {
 
 /** A result without a town is neither correct nor wrong. */
 function evaluateCases(geocoder: Geocoder, csvText: string): Evaluation {
-  const parsedCases = casesSchema.safeParse(Papa.parse(csvText, { header: true, skipEmptyLines: true }).data);
-  if (!parsedCases.success)
-    throw new Error('The CSV file needs the columns input, municipalityCode and town.');
-
-  const counts = { caseCount: parsedCases.data.length, correctCount: 0, wrongCount: 0 };
-  for (const { input, municipalityCode, town } of parsedCases.data) {
+  const cases = parseAddressCases(csvText);
+  const counts = { caseCount: cases.length, correctCount: 0, wrongCount: 0 };
+  for (const { input, municipalityCode, town } of cases) {
     const result = geocoder.geocodeAddress(input);
     const expected = `${municipalityCode} ${town}`;
     if (describeResult(result) === expected) {

@@ -20,7 +20,7 @@ const PREFECTURE_POINTS = [
 ];
 /** About 1 km. */
 const MAX_OFFSET_DEGREES = 0.009;
-const NAME_AND_CHOME = /^([^\d\s]{2,}?)(?:(?<=丁目)|\s*(\d{1,2})(?=丁|[-ー−]|\s|$)|(?=[\d\s]|$))/;
+const NAME_AND_CHOME = /^([^\d\s]+)\s*(?:([1-9]\d?)(?=丁|[-ー−\s]|$))?/;
 
 /** Returns a deterministic number from -1 to 1. */
 function hashToUnitRange(text: string): number {
@@ -45,7 +45,9 @@ function extractTownName(address: string, municipality: Municipality): string | 
 
   const townText = text.slice(text.indexOf(nameEnding) + nameEnding.length).trim();
   const [, name, chome] = NAME_AND_CHOME.exec(townText) ?? [];
-  if (!name) return null;
+  // One character alone is a name that is still being typed.
+  if (!name || townText.length < 2) return null;
+  if (name.includes('丁目')) return name.replace(/丁目.*/, '丁目');
   return chome ? `${name}${number2kanji(Number(chome))}丁目` : name;
 }
 

@@ -1,4 +1,4 @@
-import { memoize, uniq, uniqWith } from 'es-toolkit';
+import { memoize, uniqWith } from 'es-toolkit';
 import { MAX_ADDRESS_LENGTH, MAX_TOWN_CANDIDATE_COUNT } from '../../config/limits';
 import type { Geocoder, GeocodeResult, Municipality, TownMatch, TownTable } from '../../types/location.types';
 import { calculateDistanceM } from '../geo/distance';
@@ -15,6 +15,10 @@ const DUPLICATE_ROW_DISTANCE_M = 100;
 const MAX_SEARCHED_MUNICIPALITY_COUNT = 12;
 const LEADING_NAME = /^[^\d\s]{2,}/;
 
+function isOneMunicipality(matches: TownMatch[]): boolean {
+  return matches.every(({ municipality }) => municipality === matches[0]?.municipality);
+}
+
 function isSameTown(first: TownMatch, second: TownMatch): boolean {
   return (
     first.municipality === second.municipality &&
@@ -23,11 +27,14 @@ function isSameTown(first: TownMatch, second: TownMatch): boolean {
   );
 }
 
-/** Normalization can merge distinct towns of one municipality (中ノ町, 中之町). The typed spelling separates them. */
+/**
+ * Normalization can merge distinct towns of one municipality (中ノ町, 中之町), which the typed spelling separates.
+ * Omitting 大字 is normal, so 河原木 remains ambiguous where 大字河原木 also exists.
+ */
 function keepTypedSpelling(matches: TownMatch[], address: string): TownMatch[] {
   return keepBest(matches, ({ town }) => {
     const name = removeChome(town);
-    return address.includes(name) ? name.length : 0;
+    return [name, name.replace(/^大?字/, '')].find((spelling) => address.includes(spelling))?.length ?? 0;
   });
 }
 
@@ -43,7 +50,7 @@ export function createGeocoder(townTable: TownTable): Geocoder {
       matchTown(getTownIndex(municipality), municipality.code, text),
     );
     const matches = keepBest(scoredMatches, ({ quality }) => quality).map(({ match }) => match);
-    if (uniq(matches.map(({ municipality }) => municipality)).length > 1) return matches;
+    if (matches.length < 2 || !isOneMunicipality(matches)) return matches;
     return uniqWith(keepTypedSpelling(matches, address), isSameTown);
   }
 
@@ -78,8 +85,7 @@ export function createGeocoder(townTable: TownTable): Geocoder {
     const [firstMatch] = matches;
     if (firstMatch && matches.length === 1) return { kind: 'town', match: firstMatch };
     if (firstMatch) {
-      const isOneMunicipality = matches.every(({ municipality }) => municipality === firstMatch.municipality);
-      const municipality = isOneMunicipality ? firstMatch.municipality : null;
+      const municipality = isOneMunicipality(matches) ? firstMatch.municipality : null;
       return { kind: 'ambiguous', municipality, candidates: prepareCandidates(matches) };
     }
 

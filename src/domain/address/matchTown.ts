@@ -4,6 +4,9 @@ import type { TownEntry, TownIndex } from './townIndex';
 const KYOTO_CITY_CODE = /^261/;
 /** Everything up to the last direction: 寺町通御池上る, 四条通烏丸東入ル, 東入二筋目. */
 const KYOTO_DIRECTIONS = /^.*(?:[上下]ケ?[るル]|[東西南北]入[るルりリ]?|\d筋目)/;
+const KYOTO_STREET = /^.*?通/;
+const MAX_STREET_LENGTH = 12;
+const LOT_NUMBER = /^(?:\d+(?:$|[-番])|\d{3}|$)/;
 /** The end of the address, a block or lot number, or other text that cannot continue a name. */
 const NAME_BOUNDARY = /^(?:$|[^\u3005\u3041-\u30ff\u4e00-\u9fff]|[百千]\d)/;
 
@@ -41,7 +44,9 @@ function rateExactMatch({ key, match }: TownEntry, remainder: string): number | 
 }
 
 function findExactOccurrences(entries: TownEntry[], text: string): Occurrence[] {
-  return entries.flatMap((entry) => {
+  // The filter avoids compiling a pattern for every town that shares the first character.
+  const possibleEntries = entries.filter(({ literalPrefix }) => text.startsWith(literalPrefix));
+  return possibleEntries.flatMap((entry) => {
     const length = entry.getExactPattern().exec(text)?.[0].length;
     const quality = length && rateExactMatch(entry, text.slice(length));
     return length && quality ? [{ match: entry.match, quality, length }] : [];
@@ -58,7 +63,7 @@ function findLooseOccurrences(entries: TownEntry[], text: string): Occurrence[] 
 }
 
 /** The longest exact spelling wins. A loose spelling is tried only when that leaves text unexplained. */
-function matchStart(townIndex: TownIndex, text: string): ScoredMatch[] {
+function matchStart(townIndex: TownIndex, text: string): Occurrence[] {
   const entries = townIndex.entriesByInitial[text.charAt(0)] ?? [];
   const exactMatches = keepBest(findExactOccurrences(entries, text), ({ length }) => length);
   if (exactMatches.some(({ quality }) => quality === QUALITY.exact)) return exactMatches;
@@ -68,24 +73,36 @@ function matchStart(townIndex: TownIndex, text: string): ScoredMatch[] {
   return looseMatches.length > 0 ? keepBest(looseMatches, ({ length }) => length) : exactMatches;
 }
 
-/** A Kyoto address names the streets first. Without a direction word, the town starts somewhere after 通. */
-function matchAfterStreets(townIndex: TownIndex, text: string): ScoredMatch[] {
-  const textAfterDirections = text.replace(KYOTO_DIRECTIONS, '');
-  const directMatches = matchStart(townIndex, textAfterDirections);
-  if (directMatches.some(({ quality }) => quality === QUALITY.exact)) return directMatches;
-
-  const streetEndIndex = textAfterDirections.indexOf('通');
-  for (let index = streetEndIndex + 1; streetEndIndex >= 0 && index < textAfterDirections.length; index++) {
-    const matches = matchStart(townIndex, textAfterDirections.slice(index));
-    if (matches.some(({ match, quality }) => quality === QUALITY.exact && match.town.endsWith('町')))
-      return matches;
+/** Finds the first full town name that ends at the lot number, skipping text such as 二丁目 or 西側 before it. */
+function matchBeforeLotNumber(townIndex: TownIndex, text: string): ScoredMatch[] {
+  for (let index = 0; index < Math.min(text.length, MAX_STREET_LENGTH); index++) {
+    const matches = matchStart(townIndex, text.slice(index)).filter(
+      ({ quality, length }) => quality === QUALITY.exact && NAME_BOUNDARY.test(text.slice(index + length)),
+    );
+    if (matches.length > 0) return matches;
   }
-  return directMatches;
+  return [];
+}
+
+/** A Kyoto address names two streets and a direction, normally before the town and sometimes after it. */
+function matchKyotoTown(townIndex: TownIndex, text: string): ScoredMatch[] {
+  const leadingMatches = matchStart(townIndex, text);
+  const isCompleteAddress = leadingMatches.some(({ length }) => LOT_NUMBER.test(text.slice(length)));
+  const directions = KYOTO_DIRECTIONS.exec(text) ?? KYOTO_STREET.exec(text);
+  if (isCompleteAddress || !directions) return leadingMatches;
+
+  const textAfterDirections = text.slice(directions[0].length);
+  const matches = matchBeforeLotNumber(townIndex, textAfterDirections);
+  if (matches.length > 0) return matches;
+  // 寺町通 and 油屋町通 are streets, not the towns 寺町 and 油屋町.
+  const matchesBeforeStreet = leadingMatches.filter(({ length }) => text.charAt(length) !== '通');
+  const followingMatches = matchStart(townIndex, textAfterDirections);
+  return followingMatches.length > 0 ? followingMatches : matchesBeforeStreet;
 }
 
 /** Finds the towns that best explain `text`, the normalized address after the municipality. */
 export function matchTown(townIndex: TownIndex, municipalityCode: string, text: string): ScoredMatch[] {
   return KYOTO_CITY_CODE.test(municipalityCode)
-    ? matchAfterStreets(townIndex, text)
+    ? matchKyotoTown(townIndex, text)
     : matchStart(townIndex, text);
 }

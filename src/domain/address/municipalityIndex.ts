@@ -3,7 +3,9 @@ import type { Municipality, TownTable } from '../../types/location.types';
 import { normalizeAddress } from './normalizeAddress';
 
 const MAX_ALIAS_LENGTH = 16;
-const COUNTRY_AND_POSTAL_CODE = /^(?:日本国?|Japan)?(?:〒?\d{3}-?\d{4}-?)?(?:日本国?)?/i;
+/** What precedes a pasted address: a label, the country and the postal code. */
+const LEADING_TEXT =
+  /^(?:\(.{1,10}?\)|(?:住所|所在地):?)?(?:日本(?=[〒\d]|.{2,3}[都道府県]))?(?:〒?\d{3}-?\d{4}-?)?/;
 const COUNTY = /^.{1,5}?郡/;
 /** Japan Post puts the island where the county would be: 八丈島八丈町. */
 const COUNTY_OR_ISLAND_AND_NAME = /^(?:.+?郡|.+?島)(.+[町村])$/;
@@ -66,11 +68,12 @@ export function createMunicipalityIndex(townTable: TownTable): MunicipalityIndex
   const getNationalAliases = once(() => indexByAlias(townTable.listMunicipalities()));
 
   function matchAddress(normalizedAddress: string): MunicipalityMatch {
-    const text = normalizedAddress.replace(COUNTRY_AND_POSTAL_CODE, '');
+    const text = normalizedAddress.replace(LEADING_TEXT, '');
     const prefecture = getPrefectures().find(({ key }) => text.startsWith(key.slice(0, -1)));
     if (prefecture && text.startsWith(prefecture.key)) {
+      const remainder = text.slice(prefecture.key.length);
       // Listings sometimes repeat the prefecture.
-      const remainder = text.replace(new RegExp(`^(?:${prefecture.key})+`), '');
+      if (remainder.startsWith(prefecture.key)) return matchAddress(remainder);
       return matchName(prefecture.getAliases(), remainder) ?? { municipalities: [], remainder };
     }
 

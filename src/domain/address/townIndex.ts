@@ -10,6 +10,8 @@ const DECIMAL_PLACES = 5;
 export interface TownEntry {
   /** The normalized name. */
   key: string;
+  /** The part of `key` that every exact spelling starts with: up to the end of its first number. */
+  literalPrefix: string;
   match: TownMatch;
   getExactPattern: () => RegExp;
   getLoosePattern: () => RegExp;
@@ -17,7 +19,7 @@ export interface TownEntry {
 
 export interface TownIndex {
   entries: TownEntry[];
-  /** Keyed by the first character of `key`, so that an address compiles only a few patterns. */
+  /** Keyed by the first character of `key`, which every spelling keeps. */
   entriesByInitial: Record<string, TownEntry[] | undefined>;
 }
 
@@ -25,6 +27,7 @@ function createEntry(match: TownMatch): TownEntry {
   const key = normalizeAddress(match.town);
   return {
     key,
+    literalPrefix: /^\D*\d*/.exec(key)?.[0] ?? key,
     match,
     getExactPattern: once(() => compileExactPattern(key)),
     getLoosePattern: once(() => compileLoosePattern(key)),

@@ -29,6 +29,7 @@ export function parseCoordinateInput(text: string): CoordinateInput {
   return { kind: 'refused', reason: isShortLink(url) ? 'shortLink' : 'linkWithoutPoint' };
 }
 
+/** Keeps a decimal place on whole degrees, which `parseCoordinateInput` would otherwise refuse. */
 export function formatCoordinates({ lat, lon }: Coordinates): string {
-  return `${lat}, ${lon}`;
+  return [lat, lon].map((degrees) => (Number.isInteger(degrees) ? degrees.toFixed(1) : degrees)).join(', ');
 }

@@ -19,6 +19,9 @@ const DIRECTIONS_BY_LABEL: Record<string, string> = {
 };
 const LABEL = new RegExp(Object.keys(DIRECTIONS_BY_LABEL).join('|'), 'g');
 
+/** Google Maps documents the form `35 40.38, 139 48.36`. */
+const DEGREES_AND_DECIMAL_MINUTES = /(?<![\d.])(\d{1,3}) (\d{1,2}\.\d+)(?=,|$)/g;
+
 const SIXTIETHS = String.raw`[0-5]?\d(?:\.\d+)?`;
 const ANGLE = String.raw`-?\d{1,3}(?:\.\d+°?|°${SIXTIETHS}'(?:${SIXTIETHS}"?)?)`;
 /** Anywhere except inside a run of digits. */
@@ -31,13 +34,14 @@ const PAIR_PATTERNS = [
 /** Reduces every notation to the form `35°40'22.8"N 139°48'21.6"E`, with at most one space. */
 function normalizeNotation(text: string): string {
   return text
-    .replace(/[º˚度]/g, '°')
+    .replace(/[º˚]|(?<![緯経])度/g, '°')
     .replace(/[´’′分]/g, "'")
     .normalize('NFKC')
     .toUpperCase()
     .replace(/''|[”秒]|′′/g, '"')
     .replace(/−/g, '-')
     .replace(LABEL, (label) => DIRECTIONS_BY_LABEL[label] ?? label)
+    .replace(DEGREES_AND_DECIMAL_MINUTES, "$1°$2'")
     .replace(/[\s,、;/:=()[\]]+/g, ' ')
     .replace(/ (?=[°'"NSEW])/g, '')
     .replace(/([°'NSEW]) /g, '$1')
