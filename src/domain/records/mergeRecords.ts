@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { NotebookRecords } from '../../types/notebook.types';
+import type { Note, Photo } from '../../types/property.types';
 import type { Settings } from '../../types/settings.types';
 import { isLater } from './timestamps';
 
@@ -19,6 +20,15 @@ export function selectNewer<Item extends { updatedAt: string }>(
   return [...newerById.values()];
 }
 
+/** A note or photo never moves to another property, so a record that claims to is skipped. */
+function selectNewerAttachments<Item extends Note | Photo>(existing: Item[], candidates: Item[]): Item[] {
+  const propertyIdsById = new Map(existing.map(({ id, propertyId }) => [id, propertyId]));
+  const unmoved = candidates.filter(
+    ({ id, propertyId }) => (propertyIdsById.get(id) ?? propertyId) === propertyId,
+  );
+  return selectNewer(existing, unmoved, ({ id }) => id);
+}
+
 function selectNewerSettings(existing: NotebookRecords, incoming: Settings | null): Settings | null {
   if (!incoming || isEqual(existing.settings, incoming)) return null;
   // On a fresh install the user may have chosen a language before importing.
@@ -33,8 +43,8 @@ export function selectNewerRecords(existing: NotebookRecords, incoming: Notebook
   const hasProperty = ({ propertyId }: { propertyId: string }) => propertyIds.has(propertyId);
   return {
     properties: selectNewer(existing.properties, incoming.properties, ({ id }) => id),
-    notes: selectNewer(existing.notes, incoming.notes.filter(hasProperty), ({ id }) => id),
-    photos: selectNewer(existing.photos, incoming.photos.filter(hasProperty), ({ id }) => id),
+    notes: selectNewerAttachments(existing.notes, incoming.notes.filter(hasProperty)),
+    photos: selectNewerAttachments(existing.photos, incoming.photos.filter(hasProperty)),
     publicData: selectNewer(
       existing.publicData,
       incoming.publicData.filter(hasProperty),
