@@ -8,13 +8,15 @@ import type { TownEntry, TownIndex } from './townIndex';
 const NAME_AND_NUMBER = /^(.\D*)(\d*)/;
 /** Too common to suggest that two names are related. */
 const COMMON_CHARACTER = /[\d町丁目ケノ-]/g;
+const CHOME_NUMBER = /(\d+)丁/;
 const MIN_SHARED_CHARACTER_RATIO = 0.5;
 
+/** 0 for an unrelated name. A matching chome only orders the towns of one name, so it counts half. */
 function scoreSimilarity(key: string, name: string, number: string, characters: string[]): number {
   const sharedRatio = sumBy(characters, (character) => Number(key.includes(character))) / characters.length;
-  if (!(sharedRatio >= MIN_SHARED_CHARACTER_RATIO)) return 0;
+  if (sharedRatio < MIN_SHARED_CHARACTER_RATIO) return 0;
 
-  const hasSameChome = new RegExp(String.raw`\D${number}丁`).test(key) && number !== '';
+  const hasSameChome = CHOME_NUMBER.exec(key)?.[1] === number;
   const hints = [key.includes(name), key.charAt(0) === name.charAt(0)];
   return sharedRatio + sumBy(hints, Number) + Number(hasSameChome) / 2;
 }
@@ -23,6 +25,8 @@ function scoreSimilarity(key: string, name: string, number: string, characters: 
 export function findSimilarTowns(entries: TownEntry[], text: string): TownMatch[] {
   const [, name = '', number = ''] = NAME_AND_NUMBER.exec(text) ?? [];
   const characters = uniq(Array.from(name.replace(COMMON_CHARACTER, '')));
+  if (characters.length === 0) return [];
+
   return entries
     .filter(({ match }) => match.precision === 'town')
     .map(({ key, match }) => ({ match, score: scoreSimilarity(key, name, number, characters) }))
