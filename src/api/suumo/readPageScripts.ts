@@ -1,8 +1,5 @@
-import { isInRange } from '../../domain/property/propertyLimits';
+import { isInJapan } from '../../domain/geo/japanBounds';
 import type { Coordinates } from '../../types/location.types';
-
-const LATITUDE_RANGE = { min: 20, max: 46 };
-const LONGITUDE_RANGE = { min: 122, max: 154 };
 
 const ANALYTICS_VARIABLE_PATTERN = /var\s+gapSuumoPcForKr\s*=/;
 const MAP_VARIABLE_PATTERN = /var\s+googleMapsSettings\s*=/;
@@ -41,5 +38,5 @@ export function readMapPin(html: string): Coordinates | null {
   const script = sliceDeclaration(html, MAP_VARIABLE_PATTERN);
   const lat = Number(readNumericString(script, 'initIdo'));
   const lon = Number(readNumericString(script, 'initKeido'));
-  return isInRange(lat, LATITUDE_RANGE) && isInRange(lon, LONGITUDE_RANGE) ? { lat, lon } : null;
+  return isInJapan({ lat, lon }) ? { lat, lon } : null;
 }

@@ -1,4 +1,5 @@
 import { MAX_NUMBER_INPUT_LENGTH } from '../../config/limits';
+import { formatNumber } from '../../i18n/formatNumber';
 import { normalizeForSearch } from '../../utils/text';
 
 const YEN_PER_MAN = 10_000;
@@ -84,10 +85,10 @@ export function parseYearInput(text: string): number | null {
 
 /** The inverse of `parseYenInput`. */
 export function formatYenInput(amountYen: number): string {
-  return amountYen.toLocaleString('en-US');
+  return formatNumber(amountYen);
 }
 
 /** The inverse of `parsePriceInput`. Four decimals of 万円 keep every yen. */
 export function formatPriceInput(priceYen: number): string {
-  return (priceYen / YEN_PER_MAN).toLocaleString('en-US', { maximumFractionDigits: 4 });
+  return formatNumber(priceYen / YEN_PER_MAN, 4);
 }

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActions, useNotebook } from '../../hooks/useAppContext';
+import { useListingCheck } from '../../hooks/useListingCheck';
+import { useRunAction } from '../../hooks/useRunAction';
+import { showToast } from '../../utils/showToast';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { ListingChangesSheet } from './ListingChangesSheet';
+
+function ListingEndedDialog({
+  propertyId,
+  onClose,
+}: {
+  propertyId: string;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { updateProperty } = useActions();
+  const runAction = useRunAction();
+  const isArchived = useNotebook((state) => state.properties[propertyId]?.status === 'archived');
+
+  async function archiveProperty(): Promise<void> {
+    onClose();
+    const isSaved = await runAction(() => updateProperty(propertyId, { status: 'archived' }));
+    if (isSaved) showToast('success', t('detail.menu.archived'));
+  }
+
+  return (
+    <Dialog
+      isOpen
+      icon="link-variant-off"
+      title={t('priceHistory.check.endedTitle')}
+      message={t('priceHistory.check.endedMessage')}
+      onClose={onClose}
+    >
+      {!isArchived && (
+        <Button
+          variant="outline"
+          label={t('priceHistory.check.archive')}
+          onPress={() => void archiveProperty()}
+        />
+      )}
+      <Button variant="tonal" label={t('priceHistory.check.keep')} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+/** "Check listing again", with the sheet or dialog for each outcome. */
+export function ListingCheckButton({
+  propertyId,
+  listingUrl,
+}: {
+  propertyId: string;
+  listingUrl: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { isChecking, checkListing, review, reviewSheet, failure, dismissFailure } = useListingCheck(
+    propertyId,
+    listingUrl,
+  );
+  return (
+    <>
+      <Button
+        variant="tonal"
+        isCompact
+        icon="refresh"
+        label={t('priceHistory.check.action')}
+        isBusy={isChecking}
+        onPress={() => void checkListing()}
+      />
+      {review && (
+        <ListingChangesSheet review={review} isOpen={reviewSheet.isOpen} onClose={reviewSheet.close} />
+      )}
+      {failure === 'ended' && <ListingEndedDialog propertyId={propertyId} onClose={dismissFailure} />}
+      {failure !== null && failure !== 'ended' && (
+        <Dialog
+          isOpen
+          icon="cloud-alert-outline"
+          tone="negative"
+          title={t('priceHistory.check.failedTitle')}
+          message={t(`edit.failures.${failure}`)}
+          onClose={dismissFailure}
+        >
+          <Button label={t('common.retry')} onPress={() => void checkListing()} />
+          <Button variant="tonal" label={t('common.cancel')} onPress={dismissFailure} />
+        </Dialog>
+      )}
+    </>
+  );
+}

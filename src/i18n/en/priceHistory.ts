@@ -1,0 +1,36 @@
+export const priceHistory = {
+  title: 'Price history',
+  unchanged: 'No change recorded since {{date}}',
+  changedOn: 'Changed on {{date}}',
+  previousPrice: 'Was {{price}}',
+  firstRecorded: '{{date}} · first recorded',
+  showAll: 'All {{entryCount}} prices',
+  noListing: 'Add the listing URL in Edit to check it for changes.',
+  remove: {
+    hint: 'Remove a price that was entered by mistake.',
+    label: 'Remove {{price}} of {{date}}',
+    title: 'Remove this price?',
+    message: '{{price}} of {{date}} will be removed from the history.',
+    latestMessage:
+      '{{price}} of {{date}} will be removed, and the asking price goes back to {{previousPrice}}.',
+    confirm: 'Remove',
+  },
+  check: {
+    action: 'Check listing again',
+    unchanged: 'Checked: the listing shows no changes',
+    changedTitle: 'The listing has changed',
+    changedMessage: 'Choose what to update. Nothing else is changed.',
+    change: '{{label}}: from {{savedValue}} to {{listedValue}}',
+    userValue: 'Entered by you',
+    blank: 'Blank',
+    apply_one: 'Update {{count}} field',
+    apply_other: 'Update {{count}} fields',
+    keep: 'Keep my record as it is',
+    applied: 'Updated from the listing',
+    endedTitle: 'This listing seems to have ended',
+    endedMessage:
+      'The unit may be sold, withdrawn or listed again under a new link. Ask the agent. Your record is unchanged.',
+    archive: 'Archive this property',
+    failedTitle: 'Couldn’t check the listing',
+  },
+};
