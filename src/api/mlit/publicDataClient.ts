@@ -1,10 +1,11 @@
-import { attempt } from 'es-toolkit';
+import { attempt, delay } from 'es-toolkit';
 import { z } from 'zod';
 import { findUnreadTiles } from '../../domain/hazards/gridLayout';
 import { createUnreadGrid } from '../../domain/hazards/hazardGrid';
 import { addTileToGrid, readHazardAtPoint } from '../../domain/hazards/hazardTile';
+import type { HazardTile } from '../../domain/hazards/hazardTile';
 import { TILE_ZOOM, getTileAt } from '../../domain/hazards/tiles';
-import type { Tile } from '../../types/hazard.types';
+import type { HazardKind, Tile } from '../../types/hazard.types';
 import type { PublicDataClient } from '../../types/publicData.types';
 import { PublicDataError } from '../../utils/errors';
 import { MINISTRY_BASE_URL, NO_ROWS_MESSAGE } from './endpoints';
@@ -57,6 +58,18 @@ export function createPublicDataClient(options: Partial<RequesterOptions> = {}):
     return getSuccessBody(await request({ apiKey, endpoint, params }, priority), endpoint);
   }
 
+  async function fetchHazardTile(
+    apiKey: string,
+    hazard: HazardKind,
+    tile: Tile,
+    priority?: RequestPriority,
+  ): Promise<HazardTile> {
+    const hazardTile = parseHazardTile(await fetchTile(apiKey, hazard, tile, priority), tile, hazard);
+    // Lets touches and rendering run between parsing a large tile and rasterizing it.
+    await delay(0);
+    return hazardTile;
+  }
+
   return {
     async fetchSales(apiKey, municipalityCode, year) {
       const response = await request({ apiKey, endpoint: 'sales', params: { year, city: municipalityCode } });
@@ -69,8 +82,7 @@ export function createPublicDataClient(options: Partial<RequesterOptions> = {}):
     },
 
     async fetchHazard(apiKey, query) {
-      const tile = getTileAt(query.point);
-      const hazardTile = parseHazardTile(await fetchTile(apiKey, query.hazard, tile), tile, query.hazard);
+      const hazardTile = await fetchHazardTile(apiKey, query.hazard, getTileAt(query.point));
       return {
         reading: readHazardAtPoint(hazardTile, query),
         grid: addTileToGrid(createUnreadGrid(), hazardTile, query),
@@ -81,8 +93,8 @@ export function createPublicDataClient(options: Partial<RequesterOptions> = {}):
       let filledGrid = grid;
       for (const tile of findUnreadTiles(grid, query.point)) {
         try {
-          const body = await fetchTile(apiKey, query.hazard, tile, 'low');
-          filledGrid = addTileToGrid(filledGrid, parseHazardTile(body, tile, query.hazard), query);
+          const hazardTile = await fetchHazardTile(apiKey, query.hazard, tile, 'low');
+          filledGrid = addTileToGrid(filledGrid, hazardTile, query);
         } catch (error) {
           // The cells of a failed tile stay unread. A rejected key would fail every other tile too.
           if (!(error instanceof PublicDataError) || error.reason === 'keyRejected') throw error;

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { HAZARD_LEVELS, type HazardLevel } from '../../types/hazard.types';
+import { Text } from '../ui/Text';
+
+const SEGMENT_LEVELS = HAZARD_LEVELS.slice(1);
+
+/** The row that holds it states the level for screen readers. */
+export function LevelMeter({ level }: { level: HazardLevel }): ReactElement {
+  const colors = useColors();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-row gap-[3px]">
+        {SEGMENT_LEVELS.map((segmentLevel) => (
+          <View
+            key={segmentLevel}
+            className={`h-2 rounded-full ${isNarrow ? 'w-2' : 'w-3'}`}
+            style={{ backgroundColor: segmentLevel <= level ? colors[`hazard${level}`] : colors.track }}
+          />
+        ))}
+      </View>
+      <Text variant="bodyLarge" isBold>
+        {level}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import type { hazards as english } from '../en/hazards';
+
+export const hazards: typeof english = {
+  title: 'ハザード',
+  partial: '一部のみ {{knownCount}}/{{totalCount}}',
+  names: {
+    flood: '洪水',
+    stormSurge: '高潮',
+    landslide: '土砂災害',
+    tsunami: '津波',
+    liquefaction: '液状化',
+  },
+  level: '4段階中レベル{{level}}',
+  depth: {
+    range: '{{minDepthM}}〜{{maxDepthM}}m',
+    upTo: '{{maxDepthM}}m未満',
+    orMore: '{{minDepthM}}m以上',
+  },
+  zones: {
+    outside: '公表された区域の外',
+    unclassified: '区域内の可能性（程度不明）',
+    notCovered: 'この地域は未提供',
+    warning: '警戒区域',
+    specialWarning: '特別警戒区域',
+    awaitingDesignation: '{{zone}}（指定前）',
+  },
+  liquefaction: {
+    0: '液状化しにくい',
+    1: 'やや液状化しにくい',
+    2: 'やや液状化しやすい',
+    3: '液状化しやすい',
+    4: '非常に液状化しやすい',
+  },
+  tags: {
+    depth: '{{name}} {{depth}}',
+    level: '{{name}} レベル{{level}}',
+    unclassified: '{{name}} 程度不明',
+  },
+  row: {
+    loading: '確認中…',
+    failed: '取得できませんでした',
+    outOfDate: '{{zone}}（古いデータ）',
+  },
+  failed: '{{names}}を取得できませんでした',
+  failedDetail: '不明な項目はスコアに含まれないため、実際より高く出ている可能性があります。',
+  meaning: {
+    separator: '',
+    basements: '地下や機械式駐車場が浸水するおそれがあります。',
+    floors: '{{floor}}まで浸水するおそれがあります。',
+    unbounded: '{{minDepthM}}m以上の浸水が想定され、上限は示されていません。',
+    unitUnknown: '所在階を入力すると、浸水の深さと比べられます。',
+    unitReached: 'この住戸は{{floor}}のため、室内が浸水する可能性があります。',
+    unitNotExcluded: 'この住戸は{{floor}}です。公式マップで深さをご確認ください。',
+    unitAtGround: 'この住戸は{{floor}}です。床が道路より低くないかご確認ください。',
+    unitAbove: 'この住戸は{{floor}}ですが、エレベーターや電気・水道が止まることがあります。',
+    outside: {
+      flood: '公表された洪水の想定区域には入っていません。中小河川や内水氾濫は含まれないことがあります。',
+      stormSurge: '公表された高潮の想定区域には入っていません。想定を超える可能性は残ります。',
+      tsunami: '公表された津波の想定区域には入っていません。想定を超える可能性は残ります。',
+      landslide: '公表された警戒区域には入っていません。新しい指定は反映が遅れることがあります。',
+    },
+    warning: 'がけ崩れや土石流が及ぶおそれがあり、大雨の際は避難が必要になります。',
+    specialWarning: 'がけ崩れや土石流で建物が壊れるおそれがある区域です。',
+    liquefactionLow:
+      '液状化は比較的起こりにくい地形です。地形から見た傾向で、敷地を調査した結果ではありません。',
+    liquefactionHigh:
+      '地震で地盤がゆるみ、杭基礎の建物でも配管や道路が傷むことがあります。地盤調査の資料をご確認ください。',
+    unclassified: 'この地点のデータを読み取れませんでした。公式マップでご確認ください。',
+    notCovered:
+      '国土交通省のデータにこの地点は含まれず、リスクは不明です。公式マップや自治体のハザードマップでご確認ください。',
+    unknown: 'まだ結果がないため、リスクは不明です。',
+  },
+  nearby: {
+    water: '{{radiusM}}m以内で最大{{depth}}',
+    deepWater: '{{radiusM}}m以内に{{depth}}の区域',
+    landslide: '{{radiusM}}m以内に{{zone}}',
+    liquefaction: '{{radiusM}}m以内で最大レベル{{level}}',
+    outside: '{{radiusM}}m以内に公表区域なし',
+    incomplete: '{{text}}（一部未確認）',
+  },
+  map: {
+    label: '周辺の{{name}}のレベルを示す図（上が北）',
+    north: '北',
+    rings: '円は{{intervalM}}m間隔',
+    outside: '区域外',
+    loading: '周辺を読み込んでいます…',
+    incomplete: '周辺の一部を取得できなかったため、「不明」と表示しています。',
+    unavailable: '周辺のデータを取得できませんでした。',
+    official: '公式マップ',
+  },
+  point: {
+    listingPin: '掲載ページの地図の位置で確認',
+    userCoordinates: '入力した座標の位置で確認',
+    approximate: '{{town}}の代表地点で確認（建物とのずれは通常{{distanceM}}m以内）',
+    correct: '正確な位置を指定',
+  },
+};
