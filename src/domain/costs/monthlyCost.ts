@@ -7,9 +7,13 @@ import { calculateDownPaymentYen, calculateLoanPaymentYen } from './loan';
 
 type CostInputs = Pick<PropertyFacts, 'askingPriceYen' | 'landTenure' | FeeField>;
 
+export function hasGroundRent({ landTenure, groundRentYen }: CostInputs): boolean {
+  return landTenure === 'leasehold' || groundRentYen !== null;
+}
+
 function listMonthlyFees(property: CostInputs): MonthlyFee[] {
   const fields: FeeField[] = ['mgmtFeeYen', 'repairFundYen'];
-  if (property.landTenure === 'leasehold' || property.groundRentYen !== null) fields.push('groundRentYen');
+  if (hasGroundRent(property)) fields.push('groundRentYen');
   return fields.map((field) => ({ field, amountYen: property[field] }));
 }
 

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { Property } from '../../types/property.types';
+import { PropertyCover } from '../property/PropertyCover';
+import { Text } from '../ui/Text';
+import type { TableLayout } from './tableLayout';
+
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+interface ColumnHeadersProps {
+  properties: Property[];
+  layout: TableLayout;
+}
+
+export function ColumnHeaders({ properties, layout }: ColumnHeadersProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const coverClass = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 'h-14' : 'h-9';
+  return (
+    <View className="flex-row pb-1.5 pt-2.5" style={{ paddingLeft: layout.labelWidth }}>
+      {properties.map((property) => (
+        <Pressable
+          key={property.id}
+          role="button"
+          aria-label={t('compare.openDetail', { name: property.name })}
+          onPress={() => navigation.navigate('Detail', { propertyId: property.id })}
+          className="flex-1 gap-1 px-[3px] active:opacity-60"
+        >
+          <PropertyCover property={property} className={`rounded-[14px] ${coverClass}`} />
+          <Text
+            variant={layout.hasWideColumns ? 'caption' : 'tag'}
+            isBold
+            numberOfLines={2}
+            className="text-center"
+          >
+            {property.name}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

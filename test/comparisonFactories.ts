@@ -1,0 +1,35 @@
+import { assessProperty } from '../src/domain/scores/assessProperty';
+import { createI18n } from '../src/i18n/createI18n';
+import { FORMATTERS } from '../src/i18n/formatters';
+import { buildProperty, buildPublicData, NOW, PROPERTY_IDS } from './factories';
+
+const EQUAL_WEIGHTS = { value: 1, building: 1, location: 1, disaster: 1 };
+
+export function buildComparisonContext({ language = 'en', ...overrides } = {}) {
+  const { t } = createI18n(language);
+  return {
+    t,
+    formatter: FORMATTERS[language],
+    loan: { annualRatePercent: 1, termYears: 35, downPaymentPercent: 10 },
+    loanSummary: '35 years · 1% · 10% down',
+    weights: EQUAL_WEIGHTS,
+    now: new Date(NOW),
+    ...overrides,
+  };
+}
+
+/** Each column holds property overrides, and `buildPublicData` overrides under `publicData`. */
+export function buildAssessments(columns, weights = EQUAL_WEIGHTS) {
+  return columns.map(({ publicData, ...overrides }, index) =>
+    assessProperty(
+      buildProperty({ id: PROPERTY_IDS[index], ...overrides }),
+      buildPublicData(publicData),
+      weights,
+      new Date(NOW),
+    ),
+  );
+}
+
+export function buildEstimate(priceYen) {
+  return { kind: 'available', priceYen, lowYen: priceYen * 0.85, highYen: priceYen * 1.15 };
+}
