@@ -30,3 +30,6 @@ export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_MINISTRY_BODY_LENGTH = 32_000_000;
 export const MAX_DEPTH_LABEL_LENGTH = 100;
 export const MAX_TOWN_CANDIDATE_COUNT = 30;
+export const MAX_LOAN_RATE_PERCENT = 15;
+export const MAX_LOAN_TERM_YEARS = 50;
+export const MAX_API_KEY_LENGTH = 200;

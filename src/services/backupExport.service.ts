@@ -1,6 +1,7 @@
 import { MAX_EXPORT_FILE_BYTES } from '../config/limits';
 import { serializeExport } from '../domain/backup/serializeExport';
 import { splitExport } from '../domain/backup/splitExport';
+import { EPOCH_TIMESTAMP } from '../domain/records/timestamps';
 import { assessProperty } from '../domain/scores/assessProperty';
 import type { ExportContents } from '../types/backup.types';
 import type { PhotoFiles, SharedFile } from '../types/device.types';
@@ -75,7 +76,13 @@ export async function prepareExport(
     contents.photos,
     maxFileByteCount * MAX_PHOTO_SHARE_OF_FILE,
   );
-  const parts = splitExport(contents, ({ id }) => byteCounts.get(id) ?? 0, maxFileByteCount);
+  // A property that was never fetched has a placeholder in memory, which is not a stored record.
+  const publicData = contents.publicData.filter(({ updatedAt }) => updatedAt !== EPOCH_TIMESTAMP);
+  const parts = splitExport(
+    { ...contents, publicData },
+    ({ id }) => byteCounts.get(id) ?? 0,
+    maxFileByteCount,
+  );
 
   async function buildPart(part: ExportContents, partNumber: number): Promise<ExportPart> {
     const { appVersion } = buildConfig;

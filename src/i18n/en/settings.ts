@@ -1,0 +1,85 @@
+export const settings = {
+  weights: {
+    title: 'Score weights',
+    sliderLabel: '{{axis}} weight',
+    sliderValue: '{{weight}} of {{maxWeight}}',
+    ignored: 'Not counted',
+    allZero: 'Every weight is 0, so there is no overall score. Raise at least one.',
+    ranking: 'Highest overall with these weights',
+  },
+  language: { title: 'Language', system: 'Same as phone', en: 'English', ja: '日本語' },
+  loan: {
+    title: 'Loan',
+    example: 'These figures are an example, not an offer. Replace them with your bank’s terms.',
+    previewTitle: 'Loan payment on a {{price}} home',
+    atHigherRate: 'At a higher rate',
+    principal: 'You borrow',
+    footnote:
+      'Applies to every property. Assumes equal monthly payments at one rate, without bonus payments.',
+    saved: 'Loan saved',
+    fields: {
+      annualRatePercent: {
+        label: 'Interest rate',
+        suffix: '% a year',
+        error: 'Rate must be {{min}}–{{max}}%',
+      },
+      termYears: { label: 'Term', suffix: 'years', error: 'Term must be {{min}}–{{max}} whole years' },
+      downPaymentPercent: {
+        label: 'Down payment',
+        suffix: '% of the price',
+        error: 'Down payment must be {{min}}–{{max}}% of the price',
+      },
+    },
+  },
+  apiKey: {
+    title: 'Ministry API key',
+    status: {
+      loading: 'Loading',
+      missing: 'Needed for sales, zoning and hazards',
+      available: 'Saved on this phone',
+      rejected: 'No longer accepted',
+    },
+    savedTitle: 'Your key is saved',
+    savedMessage: 'Sales, zoning and hazards are fetched with it.',
+    rejectedTitle: 'The ministry no longer accepts your key',
+    rejectedMessage: 'It may have expired. Enter it again, or apply for a new one.',
+    guideTitle: 'Get your free key',
+    guideIntro:
+      'Sales, zoning and hazards come from the land ministry, which gives each user a key. The rest of the app works without one.',
+    steps: {
+      apply: 'Apply on the ministry’s site with your name, email and purpose. Individuals can apply.',
+      wait: 'The key arrives by email in about five business days.',
+      paste: 'Copy it from the email and paste it here.',
+    },
+    applyLink: 'Open the application form',
+    field: 'API key',
+    newField: 'New API key',
+    show: 'Show the key',
+    hide: 'Hide the key',
+    storage: 'Kept in this phone’s secure storage. It is sent only to the ministry and is never exported.',
+    submit: 'Check and save',
+    checking: 'Checking…',
+    saved: 'Key saved',
+    errors: {
+      empty: 'Paste the key from the ministry’s email.',
+      rejected: 'The ministry did not accept this key. Check that you copied all of it.',
+      unreachable:
+        'Couldn’t reach the ministry, so the key was not checked or saved. Try again when you are online.',
+    },
+    remove: 'Remove key',
+    removeTitle: 'Remove the key?',
+    removeMessage: 'Data that was already fetched stays. Nothing new is fetched until you enter a key again.',
+    removeConfirm: 'Remove',
+    removed: 'Key removed',
+  },
+  cache: {
+    title: 'Clear cached public data',
+    subtitle: 'Notes and photos are kept',
+    confirmTitle: 'Clear cached public data?',
+    confirmMessage:
+      'Sales, zoning and hazards are removed and fetched again when you are online. Scores are incomplete until then. Your properties, notes and photos are kept.',
+    confirm: 'Clear',
+    cleared: 'Cached public data cleared',
+  },
+  version: 'Version {{version}}',
+};

@@ -1,0 +1,40 @@
+import type { costs as english } from '../en/costs';
+
+export const costs: typeof english = {
+  title: '月々の支払い',
+  perMonth: '/月',
+  atLeast: '{{amount}}以上',
+  about: '約{{amount}}',
+  incomplete: '未入力あり',
+  missing: '{{fees}}が含まれていません。',
+  missingDetail: '実際の支払いは表示より多くなります。',
+  listSeparator: '・',
+  addFees: '未入力の費用を入力',
+  notEntered: '未入力',
+  loanTerms_one: '{{count}}年・金利{{rate}}・頭金{{downPayment}}',
+  loanTerms_other: '{{count}}年・金利{{rate}}・頭金{{downPayment}}',
+  exampleTerms: '例：{{terms}}',
+  setLoan: '自分のローン条件を入力',
+  changeLoan: 'ローン条件を変更',
+  atRate: '金利{{rate}}の場合',
+  breakdownTitle: '内訳',
+  items: {
+    loanPaymentYen: 'ローン返済',
+    mgmtFeeYen: '管理費',
+    repairFundYen: '修繕積立金',
+    groundRentYen: '地代',
+  },
+  higherRateTitle: '金利が1ポイント高いと',
+  higherRateDifference: '借入額{{principal}}で、毎月{{amount}}増えます。',
+  cashTitle: '購入時に必要な現金',
+  askingPrice: '物件価格',
+  cashNeeded: '必要な現金の目安',
+  downPayment: '頭金',
+  purchaseCosts: '諸費用',
+  total: '合計',
+  cashRange:
+    '諸費用は一般に物件価格の{{lowPercent}}〜{{highPercent}}%で、合計の目安は{{low}}〜{{high}}です。税金、ローン手数料、仲介手数料（上限{{brokerage}}）を含みます。',
+  unknownTenure: '土地の権利が未入力です。借地権の場合は地代が加わります。',
+  exclusions:
+    '固定資産税、駐車場代、保険料は別にかかり、修繕積立金は値上がりすることがよくあります。概算であり、金融上の助言ではありません。',
+};
