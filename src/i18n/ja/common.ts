@@ -1,0 +1,45 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: '住みくらべ',
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  delete: '削除',
+  done: '完了',
+  edit: '編集',
+  save: '保存',
+  retry: 'もう一度試す',
+  refresh: '再取得',
+  loading: '読み込み中',
+  unknown: '不明',
+  noData: 'データなし',
+  partial: '一部のみ',
+  auto: '自動',
+  offline: 'オフラインです。接続後にデータを更新します',
+  disclaimer: 'スコアと取得データは参考情報であり、不動産取引に関する助言ではありません。',
+  credit:
+    '国土交通省「不動産情報ライブラリ」のデータを住みくらべが加工して作成しています。スコアは国土交通省による評価ではありません。',
+  tabs: { Properties: '物件', Compare: '比較', Settings: '設定' },
+  status: {
+    considering: '検討中',
+    viewed: '内見済み',
+    applied: '申込済み',
+    rejected: '見送り',
+    archived: 'アーカイブ',
+  },
+  structure: { RC: 'RC', SRC: 'SRC', S: '鉄骨', other: 'その他' },
+  tenure: { freehold: '所有権', leasehold: '借地権' },
+  axis: { overall: '総合', value: '価格', building: '建物', location: '立地', disaster: '防災' },
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    confirm: '破棄する',
+    cancel: '編集を続ける',
+  },
+  errors: {
+    diskFull: '空き容量が足りないため保存できませんでした。容量を空けてからもう一度お試しください。',
+    writeFailed: '端末に保存できませんでした。もう一度お試しください。',
+    unexpected: '処理できませんでした。もう一度お試しください。',
+  },
+};
