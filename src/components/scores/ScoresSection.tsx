@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { areHazardsPartial } from '../../domain/scores/coverage';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { SCORE_AXES, type Assessment, type ScoreAxis } from '../../types/score.types';
+import { RadarChart } from '../charts/RadarChart';
+import { AXIS_ICONS } from '../property/axisIcons';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+import { ScoreNotices } from './ScoreNotices';
+
+function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessment }): ReactElement {
+  const { t } = useTranslation();
+  const score = assessment.scores[axis];
+  const name = t(`common.axis.${axis}`);
+  const caveats: Partial<Record<ScoreAxis, string | false>> = {
+    value: assessment.property.landTenure === 'leasehold' && t('common.tenure.leasehold'),
+    disaster: areHazardsPartial(assessment) && t('common.partial'),
+  };
+  const caveat = score !== null && caveats[axis];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('scores.axisLabel', { axis: name, score: score ?? t('common.unknown') })}
+      accessibilityHint={caveat || undefined}
+      className="gap-1"
+    >
+      <View className="flex-row items-center gap-1">
+        <Icon name={AXIS_ICONS[axis]} size={15} color="muted" />
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text>{name}</Text>
+          {caveat && (
+            <Text variant="tag" isBold tone="accentText">
+              {caveat}
+            </Text>
+          )}
+        </View>
+        <Text
+          variant={score === null ? 'caption' : 'body'}
+          isBold={score !== null}
+          tone={score === null ? 'muted' : 'heading'}
+        >
+          {score ?? t('common.unknown')}
+        </Text>
+      </View>
+      {score === null ? (
+        <View className="h-1 rounded-full border border-dashed border-outline" />
+      ) : (
+        <ProgressBar percent={score} />
+      )}
+    </View>
+  );
+}
+
+export function ScoresSection({ assessment }: { assessment: Assessment }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { scores, property } = assessment;
+  return (
+    <Section
+      title={t('scores.title')}
+      accessory={
+        <TextLink
+          label={t('scores.howTheyWork')}
+          onPress={() => navigation.navigate('ScoreDetails', { propertyId: property.id })}
+        />
+      }
+    >
+      <Card className="flex-row items-center gap-4">
+        <RadarChart
+          size={isNarrow ? 100 : 140}
+          label={t('scores.radarLabel')}
+          axes={SCORE_AXES.map((axis) => ({ icon: AXIS_ICONS[axis], score: scores[axis] }))}
+        />
+        <View className="flex-1 gap-2">
+          {SCORE_AXES.map((axis) => (
+            <AxisScore key={axis} axis={axis} assessment={assessment} />
+          ))}
+        </View>
+      </Card>
+      <ScoreNotices assessment={assessment} />
+    </Section>
+  );
+}

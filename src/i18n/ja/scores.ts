@@ -1,0 +1,45 @@
+import type { scores as english } from '../en/scores';
+
+export const scores: typeof english = {
+  title: 'スコア',
+  howTheyWork: '計算のしくみ',
+  detailsTitle: 'スコアのしくみ',
+  overallLabel: '総合スコア 100点中{{score}}点',
+  axisLabel: '{{axis}}：{{score}}',
+  radarLabel: '4つのスコアのレーダーチャート',
+  axisCount: '{{knownAxisCount}}/4項目',
+  noOverall: '算出できた項目の重みがすべて0のため、総合スコアはありません。',
+  changeWeights: '重みを変更する',
+  partialNote: '不明なデータは計算から除くため、実際より高いスコアになることがあります。',
+  skipped: '対象外',
+  overall: { rule: '総合スコアは、算出できた項目の加重平均です。', weight: '重み ×{{weight}}' },
+  value: {
+    rule: '成約単価の中央値と同じなら50点、20%低ければ100点、20%高ければ0点です。同じ市区町村で築年が前後10年以内の成約が5件以上必要です。',
+    unitPrice: 'この物件',
+    median: '成約単価の中央値',
+    deviation: '中央値との差',
+    leasehold: '借地権は所有権より価格が低いことが多く、価格スコアが高めに出ます。',
+  },
+  building: {
+    rule: 'わかっている項目の平均です。',
+    age: '築年数',
+    ageRule: '100点から1年ごとに2.5点減点',
+    structure: '構造',
+    structureRule: 'RC・SRC 100点、鉄骨 70点、その他 50点',
+    seismic: '耐震基準',
+    seismicRule: '1983年以降の完成は100点、それより前は40点',
+    area: '専有面積',
+    areaRule: '70 m²以上は100点、未満は面積に比例',
+  },
+  location: {
+    rule: 'わかっている項目の平均です。',
+    walk: '駅からの徒歩',
+    walkRule: '5分以内は100点、以降1分ごとに5点減点',
+    zoning: '用途地域',
+    zoningRule: '商業系 90点、住居系 80点、工業系 50点',
+  },
+  disaster: {
+    rule: '100点から、各ハザードのレベル1につき8点を引きます。データのないハザードは計算に含めませんが、リスクがないという意味ではありません。',
+    level: 'レベル{{level}}',
+  },
+};
