@@ -17,7 +17,8 @@ const esmPackages = [
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
-  testPathIgnorePatterns: ['<rootDir>/test/data/', '<rootDir>/test/timing/'],
+  testPathIgnorePatterns: ['<rootDir>/test/data/'],
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${esmPackages.join('|')}))`],
 };
 
@@ -34,6 +35,8 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver',
+      // Metro uses this source too. The worklets of the CommonJS build capture all of react-native.
+      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
       testMatch: ['**/*.test.tsx', '**/src/native/**/*.test.ts'],

@@ -33,3 +33,4 @@ export const MAX_TOWN_CANDIDATE_COUNT = 30;
 export const MAX_LOAN_RATE_PERCENT = 15;
 export const MAX_LOAN_TERM_YEARS = 50;
 export const MAX_API_KEY_LENGTH = 200;
+export const MAX_RATING = 5;

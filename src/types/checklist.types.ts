@@ -6,7 +6,8 @@ export const CHECKLIST_TOPICS_BY_GROUP = {
   seller: ['reasonForSale', 'knownDefects'],
 } as const;
 
-export type ChecklistGroup = keyof typeof CHECKLIST_TOPICS_BY_GROUP;
+export const CHECKLIST_GROUPS = ['unit', 'commonAreas', 'neighbourhood', 'documents', 'seller'] as const;
+export type ChecklistGroup = (typeof CHECKLIST_GROUPS)[number];
 export type ChecklistTopic = (typeof CHECKLIST_TOPICS_BY_GROUP)[ChecklistGroup][number];
 export const CHECKLIST_TOPICS: ChecklistTopic[] = Object.values(CHECKLIST_TOPICS_BY_GROUP).flat();
 

@@ -26,7 +26,7 @@ export type RootStackParamList = {
   Note: { propertyId: string; noteId?: string };
   Photos: { propertyId: string };
   PhotoViewer: { propertyId: string; photoId: string };
-  Loan: undefined;
+  Loan: { propertyId: string } | undefined;
   ApiKey: undefined;
   Import: undefined;
   About: { topic: 'privacy' | 'disclaimer' | 'credits' | 'licences' };

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useActions, useNotebook } from '../../hooks/useAppContext';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useToggleCompare } from '../../hooks/useToggleCompare';
+import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import type { Property } from '../../types/property.types';
+import { AddPhotoSheet } from '../photos/AddPhotoSheet';
+import { ActionBar } from '../ui/ActionBar';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+
+function MainAction({ property }: { property: Property }): ReactElement {
+  const { t } = useTranslation();
+  const { updateProperty } = useActions();
+  const runAction = useRunAction();
+  const toggleCompare = useToggleCompare();
+  const isCompared = useNotebook((state) => state.settings.compareIds.includes(property.id));
+  const hasRoomForIcon = useWindowDimensions().width >= NARROW_SCREEN_WIDTH;
+
+  if (property.status === 'archived') {
+    return (
+      <Button
+        label={t('detail.menu.restore')}
+        icon="archive-arrow-up-outline"
+        className="flex-1"
+        onPress={() => void runAction(() => updateProperty(property.id, { status: 'considering' }))}
+      />
+    );
+  }
+  const icon = isCompared ? 'check' : 'compare-horizontal';
+  return (
+    <Button
+      label={t(isCompared ? 'detail.compare.added' : 'detail.compare.add')}
+      icon={hasRoomForIcon ? icon : undefined}
+      variant={isCompared ? 'outline' : 'primary'}
+      className="flex-1"
+      onPress={() => toggleCompare(property.id)}
+    />
+  );
+}
+
+export function DetailActionBar({ property }: { property: Property }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const photoSheet = useDisclosure();
+  return (
+    <ActionBar>
+      <IconButton
+        icon="note-plus-outline"
+        isLarge
+        label={t('detail.addNote')}
+        onPress={() => navigation.navigate('Note', { propertyId: property.id })}
+      />
+      <IconButton icon="camera-outline" isLarge label={t('detail.addPhoto')} onPress={photoSheet.open} />
+      <MainAction property={property} />
+      <AddPhotoSheet propertyId={property.id} isOpen={photoSheet.isOpen} onClose={photoSheet.close} />
+    </ActionBar>
+  );
+}

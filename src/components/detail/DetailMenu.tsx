@@ -1,0 +1,72 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActions, useServices } from '../../hooks/useAppContext';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useRefreshProperty } from '../../hooks/useRefreshProperty';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRunAction } from '../../hooks/useRunAction';
+import type { Property } from '../../types/property.types';
+import { showToast } from '../../utils/showToast';
+import { ConfirmDialog } from '../ui/Dialog';
+import { ActionSheet, type SheetAction } from '../ui/OptionSheet';
+
+interface DetailMenuProps {
+  property: Property;
+  isOpen: boolean;
+  onClose: () => void;
+  onShare: () => void;
+}
+
+export function DetailMenu({ property, isOpen, onClose, onShare }: DetailMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { links } = useServices();
+  const { updateProperty, deleteProperty } = useActions();
+  const runAction = useRunAction();
+  const refreshProperty = useRefreshProperty(property.id);
+  const deleteDialog = useDisclosure();
+  const { id, name, status, listingUrl } = property;
+
+  async function archiveProperty(): Promise<void> {
+    await updateProperty(id, { status: 'archived' });
+    showToast('success', t('detail.menu.archived'));
+  }
+
+  async function deleteAndLeave(): Promise<void> {
+    await deleteProperty(id);
+    navigation.popToTop();
+    showToast('success', t('detail.delete.done'));
+  }
+
+  const actions = compact<SheetAction | false>([
+    { icon: 'refresh', title: t('detail.menu.refresh'), onPress: () => void refreshProperty() },
+    { icon: 'share-variant', title: t('detail.share'), onPress: onShare },
+    listingUrl !== null && {
+      icon: 'open-in-new',
+      title: t('detail.menu.openListing'),
+      onPress: () => void runAction(() => links.openUrl(listingUrl)),
+    },
+    status !== 'archived' && {
+      icon: 'archive-outline',
+      title: t('detail.menu.archive'),
+      subtitle: t('detail.menu.archiveHint'),
+      onPress: () => void runAction(archiveProperty),
+    },
+    { icon: 'trash-can-outline', tone: 'negative', title: t('common.delete'), onPress: deleteDialog.open },
+  ]);
+
+  return (
+    <>
+      <ActionSheet title={name} actions={actions} isOpen={isOpen} onClose={onClose} />
+      <ConfirmDialog
+        isOpen={deleteDialog.isOpen}
+        onClose={deleteDialog.close}
+        title={t('detail.delete.title')}
+        message={t('detail.delete.message', { name })}
+        confirmLabel={t('detail.delete.confirm')}
+        onConfirm={() => void runAction(deleteAndLeave)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useConnection } from '../../hooks/useAppContext';
+import { Notice } from '../ui/Notice';
+
+export function OfflineBanner({ className }: { className?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useConnection((state) => state.isOnline);
+  if (isOnline) return null;
+  return (
+    <View aria-live="polite" className={className}>
+      <Notice tone="accent" icon="cloud-off-outline" message={t('common.offline')} />
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DetailActionBar } from '../components/detail/DetailActionBar';
+import { DetailSections } from '../components/detail/DetailSections';
+import { DetailTopBar } from '../components/detail/DetailTopBar';
+import { PropertyCover } from '../components/property/PropertyCover';
+import { useAssessment } from '../hooks/useAssessment';
+import { useRefreshProperty } from '../hooks/useRefreshProperty';
+import type { ScreenProps } from '../types/navigation.types';
+
+const COVER_HEIGHT = 200;
+/** The offset at which the summary card reaches the top bar. */
+const SOLID_BAR_OFFSET = 112;
+
+export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement | null {
+  const { propertyId } = route.params;
+  const assessment = useAssessment(propertyId);
+  const refreshProperty = useRefreshProperty(propertyId);
+  const { top } = useSafeAreaInsets();
+  const [isOverCover, setIsOverCover] = useState(true);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (assessment === null) return null;
+
+  async function refreshFromPull(): Promise<void> {
+    setIsRefreshing(true);
+    await refreshProperty();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <View className="flex-1 bg-page">
+      <DetailTopBar assessment={assessment} isOverCover={isOverCover} />
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsOverCover(nativeEvent.contentOffset.y < SOLID_BAR_OFFSET)}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            progressViewOffset={top}
+            onRefresh={() => void refreshFromPull()}
+          />
+        }
+      >
+        <View style={{ height: COVER_HEIGHT + top }}>
+          <PropertyCover property={assessment.property} className="flex-1" />
+        </View>
+        <DetailSections assessment={assessment} />
+      </ScrollView>
+      <DetailActionBar property={assessment.property} />
+    </View>
+  );
+}
