@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Property } from '../../types/property.types';
 import { PropertyCover } from '../property/PropertyCover';
@@ -16,6 +17,7 @@ interface ColumnHeadersProps {
 
 export function ColumnHeaders({ properties, layout }: ColumnHeadersProps): ReactElement {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const navigation = useRootNavigation();
   const coverClass = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 'h-14' : 'h-9';
   return (
@@ -28,7 +30,17 @@ export function ColumnHeaders({ properties, layout }: ColumnHeadersProps): React
           onPress={() => navigation.navigate('Detail', { propertyId: property.id })}
           className="flex-1 gap-1 px-[3px] active:opacity-60"
         >
-          <PropertyCover property={property} className={`rounded-[14px] ${coverClass}`} />
+          <View>
+            <PropertyCover property={property} className={`rounded-[14px] ${coverClass}`} />
+            {/* Tells apart two units of one building, which share a name. */}
+            {property.floor !== null && (
+              <View className="absolute bottom-1 left-1 rounded-full bg-panel-deep px-1.5">
+                <Text variant="tag" isBold tone="onPanel" maxFontSizeMultiplier={1}>
+                  {formatter.formatFloor(property.floor)}
+                </Text>
+              </View>
+            )}
+          </View>
           <Text
             variant={layout.hasWideColumns ? 'caption' : 'tag'}
             isBold

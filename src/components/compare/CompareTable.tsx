@@ -6,6 +6,7 @@ import { buildComparison, keepDifferences } from '../../domain/comparison/compar
 import { useComparisonContext } from '../../hooks/useComparisonContext';
 import { MAX_FONT_SCALE } from '../../theme/tokens';
 import type { Assessment } from '../../types/score.types';
+import { OfflineBanner } from '../property/OfflineBanner';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 import { BestMark } from './BestMark';
@@ -33,6 +34,7 @@ export function CompareTable({ assessments }: { assessments: Assessment[] }): Re
 
   return (
     <>
+      <OfflineBanner className="mx-2.5 mb-2" />
       <View className="rounded-t-card border border-border bg-card" style={CARD_STYLE}>
         <ColumnHeaders properties={properties} layout={layout} />
       </View>

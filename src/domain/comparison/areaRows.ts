@@ -4,7 +4,7 @@ import { describeUseDistrict } from '../hazards/describeHazard';
 import { getZoningGroup } from '../hazards/zoningGroup';
 import {
   createFactCell,
-  createUnknownCell,
+  createNoDataCell,
   listOutOfDateCaveat,
   listPartialCaveat,
   listPointCaveats,
@@ -14,18 +14,19 @@ import { listMissingHazards } from './scoreRows';
 function createWorstHazardCell(assessment: Assessment, context: ComparisonContext): Cell {
   const { t } = context;
   const { worstHazard, publicData } = assessment;
+  const hazards = Object.values(publicData.hazards);
   const missingInputs = listMissingHazards(assessment);
-  if (worstHazard === null) return { ...createUnknownCell(t('common.noData')), missingInputs };
+  if (worstHazard === null) return { ...createNoDataCell(hazards, context), missingInputs };
 
   const { level, hazard } = worstHazard;
   return {
     value: level,
-    text: level === null ? t('compare.values.inZone') : t('compare.values.level', { level }),
+    text: level === null ? t('compare.values.unknownLevel') : t('compare.values.level', { level }),
     detail: level === 0 ? undefined : t(`hazards.names.${hazard}`),
     missingInputs,
     caveats: [
       ...listPartialCaveat(missingInputs, context),
-      ...listPointCaveats(assessment, Object.values(publicData.hazards), context),
+      ...listPointCaveats(assessment, hazards, context),
     ],
   };
 }
@@ -33,7 +34,7 @@ function createWorstHazardCell(assessment: Assessment, context: ComparisonContex
 function createZoningCell({ publicData: { zoning } }: Assessment, context: ComparisonContext): Cell {
   const { t } = context;
   const districtName = describeUseDistrict(zoning, t);
-  if (districtName === null) return createUnknownCell(t('common.noData'));
+  if (districtName === null) return createNoDataCell([zoning], context);
   const group = getZoningGroup(zoning.useDistrictId);
   const text = group === null ? districtName : t(`zoning.groups.${group}`);
   return {

@@ -7,6 +7,12 @@ export function createUnknownCell(text: string): Cell {
   return { value: null, text };
 }
 
+/** Public data that gave no value, or has not been read yet. */
+export function createNoDataCell(snapshots: Snapshot[], { t }: ComparisonContext): Cell {
+  const isFetched = snapshots.some(({ fetchedAt }) => fetchedAt !== null);
+  return createUnknownCell(t(isFetched ? 'common.noData' : 'compare.values.notFetched'));
+}
+
 /** A fact that the user or the listing may have left blank. */
 export function createFactCell<Value extends number | string>(
   value: Value | null,

@@ -1,4 +1,5 @@
 import { buildAssessments, buildComparisonContext, buildEstimate } from '../../../test/comparisonFactories';
+import { buildPublicData } from '../../../test/factories';
 import { describeCell } from './cells';
 import { buildComparison, keepDifferences } from './comparison';
 
@@ -54,6 +55,14 @@ describe('prices', () => {
 
   it('names a leasehold beside the value score that it inflates', () => {
     expect(readRow('value', [{ landTenure: 'leasehold' }, {}])).toEqual(['75 (leasehold)', '75']);
+  });
+
+  it('tells sales that are not fetched yet from too few sales', () => {
+    const markets = [{ state: 'pending', fetchedAt: null }, { state: 'insufficient' }];
+    const emptyColumns = markets.map((market) => ({
+      publicData: { market: { ...market, medianUnitPriceYen: null } },
+    }));
+    expect(readRow('deviation', emptyColumns)).toEqual(['Not fetched', 'No data']);
   });
 
   it('marks a deviation from expired sales as out of date', () => {
@@ -115,6 +124,13 @@ describe('hazards', () => {
 
   it('shows no level without any hazard data', () => {
     expect(readRow('worstHazard', [withHazards(NO_HAZARD_DATA), {}])).toEqual(['No data', 'Level 0']);
+  });
+
+  it('shows a zone of unknown level instead of level 0', () => {
+    const { hazards } = buildPublicData();
+    const flood = { ...hazards.flood, level: null, zone: { kind: 'unclassified' } };
+    const columns = [{ publicData: { hazards: { ...hazards, flood } } }, {}];
+    expect(readRow('worstHazard', columns)).toEqual(['Level unknown (Flood, partial)', 'Level 0']);
   });
 
   it('says when the level was read at the town centre', () => {

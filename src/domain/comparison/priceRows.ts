@@ -3,7 +3,7 @@ import type { RowDefinition } from '../../types/comparison.types';
 import { calculateMonthlyCost, hasGroundRent } from '../costs/monthlyCost';
 import { calculateCashNeeded } from '../costs/purchaseCost';
 import { calculateTsuboPriceYen } from '../property/measures';
-import { createFactCell, createUnknownCell, listMarketCaveats } from './cells';
+import { createFactCell, createNoDataCell, createUnknownCell, listMarketCaveats } from './cells';
 
 export const PRICE_ROWS: RowDefinition[] = [
   {
@@ -37,7 +37,7 @@ export const PRICE_ROWS: RowDefinition[] = [
     direction: 'lower',
     createCell: (assessment, context) => {
       const { deviationPct } = assessment;
-      if (deviationPct === null) return createUnknownCell(context.t('common.noData'));
+      if (deviationPct === null) return createNoDataCell([assessment.publicData.market], context);
       return {
         value: Math.round(deviationPct),
         text: formatSignedPercent(deviationPct),
@@ -50,7 +50,7 @@ export const PRICE_ROWS: RowDefinition[] = [
     direction: 'lower',
     createCell: (assessment, context) => {
       const { estimateDifference } = assessment;
-      if (estimateDifference === null) return createUnknownCell(context.t('common.noData'));
+      if (estimateDifference === null) return createNoDataCell([assessment.publicData.market], context);
       return {
         value: Math.round(estimateDifference.percent),
         text: formatSignedPercent(estimateDifference.percent),

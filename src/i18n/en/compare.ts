@@ -61,9 +61,10 @@ export const compare = {
   },
   values: {
     incomplete: 'Incomplete',
+    notFetched: 'Not fetched',
     none: 'None',
     level: 'Level {{level}}',
-    inZone: 'In a zone',
+    unknownLevel: 'Level unknown',
     rating: '{{rating}} of 5',
     notRated: 'Not rated',
     notChecked: 'Unchecked',

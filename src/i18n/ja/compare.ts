@@ -63,9 +63,10 @@ export const compare: typeof english = {
   },
   values: {
     incomplete: '入力不足',
+    notFetched: '未取得',
     none: 'なし',
     level: 'レベル{{level}}',
-    inZone: '区域内',
+    unknownLevel: 'レベル不明',
     rating: '★{{rating}}',
     notRated: '未評価',
     notChecked: '未確認',
