@@ -33,7 +33,8 @@ export function usePropertyForm(params: EditParams): PropertyForm {
   const today = useToday();
   const [defaultValues] = useState(() => createDefaultValues(appContext, params));
   const resolver = useMemo(() => zodResolver(createPropertyFormSchema(geocoder, today)), [geocoder, today]);
-  const form = useForm({ defaultValues, resolver, mode: 'onTouched' });
+  // The screen focuses the topmost error. react-hook-form would use the order in which fields mounted.
+  const form = useForm({ defaultValues, resolver, mode: 'onTouched', shouldFocusError: false });
 
   // An imported value that fails validation shows its error before the user touches it.
   const { trigger } = form;

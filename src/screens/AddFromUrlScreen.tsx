@@ -52,7 +52,7 @@ export function AddFromUrlScreen({ navigation }: ScreenProps<'AddFromUrl'>): Rea
             trailing={text !== '' && !isFetching && clearButton}
             readOnly={isFetching}
             multiline
-            inputClassName="h-24"
+            inputClassName="max-h-40 min-h-24"
             keyboardType="url"
             autoCapitalize="none"
             autoCorrect={false}

@@ -29,10 +29,15 @@ export function EditScreen({ route: { params } }: ScreenProps<'Edit'>): ReactEle
     if (isFirstLayout && sectionId === existingParams?.initialSection) scrollToSection(sectionId);
   }
 
-  /** react-hook-form then focuses the field, and `FormBody` keeps it above the keyboard. */
+  /** `FormBody` then keeps the focused field above the keyboard. */
   function scrollToFirstError(errors: FieldErrors<PropertyFormValues>): void {
-    const section = FORM_SECTIONS.find(({ fieldNames }) => fieldNames.some((name) => name in errors));
-    if (section) scrollToSection(section.id);
+    for (const { id, fieldNames } of FORM_SECTIONS) {
+      const invalidField = fieldNames.find((name) => name in errors);
+      if (invalidField === undefined) continue;
+      scrollToSection(id);
+      form.setFocus(invalidField);
+      return;
+    }
   }
 
   return (

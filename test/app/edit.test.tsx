@@ -43,7 +43,6 @@ async function importListing(options) {
 async function openSavedForm(property = buildProperty()) {
   const { services } = await renderApp({ properties: [property] });
   await openDetail();
-  await pressButton('More actions');
   await pressButton('Edit');
   return services;
 }
@@ -290,7 +289,7 @@ describe('import from a URL', () => {
     });
 
     expect(screen.getByLabelText('Year built')).toHaveDisplayValue('1927');
-    expect(screen.getByRole('alert')).toHaveTextContent('Year built must be 1950–2026');
+    expect(screen.getByRole('alert')).toHaveTextContent('Year must be 1950–2026');
   });
 
   it('re-renders no other field while the user types in one', async () => {

@@ -23,7 +23,7 @@ export function PriceField(): ReactElement {
       name="askingPriceYen"
       isLarge
       keyboardType="decimal-pad"
-      placeholder={t('edit.placeholders.askingPriceYen')}
+      hint={isAmountShown ? undefined : t('edit.hints.askingPriceYen')}
       suffix={isAmountShown ? `${PRICE_UNIT} · ${formatYen(priceYen)}` : PRICE_UNIT}
     />
   );

@@ -1,9 +1,9 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { PropertyFormValues } from '../../domain/propertyForm/formValues';
 import { Text } from '../ui/Text';
 import { LandTenureField, StatusField, StructureField } from './ChoiceFields';
+import { FieldRow } from './FieldRow';
 import { FormTextField } from './FormTextField';
 import { LocationFields } from './location/LocationFields';
 import { PriceField } from './PriceField';
@@ -23,10 +23,6 @@ const ALPHANUMERIC_KEYBOARD = {
   autoCapitalize: 'characters',
 } as const;
 
-function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-row items-start gap-3">{children}</View>;
-}
-
 function PriceFields(): ReactElement {
   const { t } = useTranslation();
   return (
@@ -34,12 +30,11 @@ function PriceFields(): ReactElement {
       <FormTextField name="name" placeholder={t('edit.placeholders.name')} />
       <PriceField />
       <FieldRow>
-        <FormTextField name="areaM2" keyboardType="decimal-pad" suffix="m²" className="flex-1" />
+        <FormTextField name="areaM2" keyboardType="decimal-pad" suffix="m²" />
         <FormTextField
           name="layout"
           autoCapitalize="characters"
           placeholder={t('edit.placeholders.layout')}
-          className="flex-1"
         />
       </FieldRow>
     </>
@@ -55,23 +50,12 @@ function BuildingFields(): ReactElement {
           name="builtYear"
           {...ALPHANUMERIC_KEYBOARD}
           placeholder={t('edit.placeholders.builtYear')}
-          className="flex-1"
         />
-        <FormTextField name="builtMonth" keyboardType="number-pad" className="flex-1" />
+        <FormTextField name="builtMonth" keyboardType="number-pad" />
       </FieldRow>
       <FieldRow>
-        <FormTextField
-          name="floor"
-          {...ALPHANUMERIC_KEYBOARD}
-          placeholder={t('edit.placeholders.floor')}
-          className="flex-1"
-        />
-        <FormTextField
-          name="totalFloors"
-          dependentField="floor"
-          keyboardType="number-pad"
-          className="flex-1"
-        />
+        <FormTextField name="floor" {...ALPHANUMERIC_KEYBOARD} placeholder={t('edit.placeholders.floor')} />
+        <FormTextField name="totalFloors" dependentField="floor" keyboardType="number-pad" />
       </FieldRow>
       <StructureField />
     </>

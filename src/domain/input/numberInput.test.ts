@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {
   formatPriceInput,
   formatYenInput,
-  parseAreaInput,
+  parseDecimalInput,
   parseFloorInput,
   parseIntegerInput,
   parseNumberInput,
@@ -48,8 +48,8 @@ it('refuses a fraction where an integer is required', () => {
   expect(parseIntegerInput('6.5')).toBeNull();
 });
 
-it('reads a decimal comma in an area', () => {
-  expect(parseAreaInput('70,55')).toBe(70.55);
+it('reads a decimal comma', () => {
+  expect(parseDecimalInput('70,55')).toBe(70.55);
 });
 
 it.each([
@@ -117,7 +117,7 @@ describe('for generated input', () => {
 
   it.each([
     parseNumberInput,
-    parseAreaInput,
+    parseDecimalInput,
     parseFloorInput,
     parseYenInput,
     parsePriceInput,

@@ -46,7 +46,7 @@ export function parseIntegerInput(text: string): number | null {
 }
 
 /** Also accepts `70,5`, because the decimal keypad of some regions has no point. */
-export function parseAreaInput(text: string): number | null {
+export function parseDecimalInput(text: string): number | null {
   return parseNumberInput(normalizeNumberText(text).replace(/^(\d+),(\d{1,2})(?!\d)/, '$1.$2'));
 }
 

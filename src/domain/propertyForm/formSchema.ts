@@ -16,7 +16,7 @@ import {
 } from '../../types/property.types';
 import { findCoordinatesIssue, resolveFormLocation } from '../address/locationForm';
 import {
-  parseAreaInput,
+  parseDecimalInput,
   parseFloorInput,
   parseIntegerInput,
   parsePriceInput,
@@ -108,7 +108,7 @@ function createFieldsSchema(today: Date) {
   return z.object({
     name: createTextField(MAX_NAME_LENGTH, 'nameTooLong'),
     askingPriceYen: createRequiredNumberField(parsePriceInput, PRICE_RANGE_YEN, 'price'),
-    areaM2: createRequiredNumberField(parseAreaInput, AREA_RANGE_M2, 'area'),
+    areaM2: createRequiredNumberField(parseDecimalInput, AREA_RANGE_M2, 'area'),
     layout: createTextField(MAX_LAYOUT_LENGTH, 'layoutTooLong').transform((text) => text || null),
     builtYear: createRequiredNumberField(parseYearInput, getBuiltYearRange(today), 'year'),
     builtMonth: createOptionalNumberField(parseIntegerInput, MONTH_RANGE, 'monthInvalid'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_LOAN_RATE_PERCENT, MAX_LOAN_TERM_YEARS } from '../../config/limits';
 import type { LoanProfile } from '../../types/settings.types';
-import { parseAreaInput, parseIntegerInput } from '../input/numberInput';
+import { parseDecimalInput, parseIntegerInput } from '../input/numberInput';
 
 export type LoanField = keyof LoanProfile;
 export type LoanFormValues = Record<LoanField, string>;
@@ -21,9 +21,9 @@ function createFieldSchema(
 }
 
 export const loanFormSchema = z.object({
-  annualRatePercent: createFieldSchema('annualRatePercent', parseAreaInput),
+  annualRatePercent: createFieldSchema('annualRatePercent', parseDecimalInput),
   termYears: createFieldSchema('termYears', parseIntegerInput),
-  downPaymentPercent: createFieldSchema('downPaymentPercent', parseAreaInput),
+  downPaymentPercent: createFieldSchema('downPaymentPercent', parseDecimalInput),
 });
 
 export function toLoanFormValues(loan: LoanProfile): LoanFormValues {

@@ -43,12 +43,12 @@ export const edit = {
   },
   placeholders: {
     name: 'Optional',
-    askingPriceYen: 'e.g. 4,980',
     layout: 'e.g. 3LDK',
-    builtYear: '2005, H17',
+    builtYear: 'e.g. 2005',
     floor: 'e.g. 9, B1',
   },
   hints: {
+    askingPriceYen: 'In units of ¥10,000: 4,980 is ¥49,800,000.',
     structure: 'RC is reinforced concrete, S is steel and SRC is both. Tap again to clear.',
     fees: 'Leave a fee blank if you don’t know it. Enter 0 if there is none.',
     groundRentYen: 'Leasehold land only.',
@@ -64,7 +64,7 @@ export const edit = {
     areaOutOfRange: 'Area must be {{area.min}}–{{area.max}} m²',
     yearRequired: 'Enter the year built',
     yearInvalid: 'Enter a year, such as 2005 or H17',
-    yearOutOfRange: 'Year built must be {{year.min}}–{{year.max}}',
+    yearOutOfRange: 'Year must be {{year.min}}–{{year.max}}',
     monthInvalid: 'Month must be 1–12',
     floorInvalid: 'Floor must be 1–{{maxFloor}} or B1–B{{maxBasement}}',
     floorAboveTotal: 'Floor must not exceed total floors',
@@ -103,7 +103,7 @@ export const edit = {
     alreadySaved: 'You already saved this listing as “{{name}}”.',
     stepsTitle: 'Where to find the link',
     steps: {
-      open: 'Open a used condominium (中古マンション) in the SUUMO app or your browser.',
+      open: 'Open a used condominium in the SUUMO app or your browser.',
       copy: 'Tap Share, then Copy.',
       paste: 'Paste it here. Text around the link is fine.',
     },

@@ -45,12 +45,12 @@ export const edit: typeof english = {
   },
   placeholders: {
     name: '任意',
-    askingPriceYen: '例 4,980',
-    layout: '例 3LDK',
-    builtYear: '例 2005',
-    floor: '例 9、B1',
+    layout: '例：3LDK',
+    builtYear: '例：2005',
+    floor: '例：9、B1',
   },
   hints: {
+    askingPriceYen: '万円単位で入力します（1億2,000万円なら12000）。',
     structure:
       'RCは鉄筋コンクリート、SRCは鉄骨鉄筋コンクリートです。もう一度タップすると選択を解除できます。',
     fees: '分からない費用は空欄に、かからない費用は0にしてください。',
@@ -107,7 +107,7 @@ export const edit: typeof english = {
     stepsTitle: 'URLのコピー方法',
     steps: {
       open: 'SUUMOアプリかブラウザで、中古マンションの物件ページを開きます。',
-      copy: '「共有」から「コピー」をタップします。',
+      copy: '「共有」からURLをコピーします。',
       paste: 'この画面に貼り付けます。前後に文章があっても構いません。',
     },
     privacy: 'suumo.jpから取得するのは、この1ページだけです。',

@@ -26,12 +26,12 @@ export const states = [
   { name: 'url-unsupported', steps: fetchTypedUrl('https://other.example/mansion/b-1234567/') },
   { name: 'url-rental', steps: fetchTypedUrl('https://suumo.jp/chintai/jnc_000012345678/') },
   { name: 'url-already-saved', scenario: 'populated', steps: openAddFromUrlOnList },
-  { name: 'manual', steps: openManualForm, height: 2100 },
-  { name: 'imported', steps: fetchClipboardUrl, height: 2100 },
+  { name: 'manual', steps: openManualForm, height: 2400 },
+  { name: 'imported', steps: fetchClipboardUrl, height: 2400 },
   { name: 'import-failed', scenario: 'listing-unreachable', steps: fetchClipboardUrl },
   {
     name: 'errors',
-    height: 2200,
+    height: 2500,
     steps: async (preview) => {
       const { fillField, pressButton, t } = preview;
       const invalidTexts = {
@@ -55,7 +55,6 @@ export const states = [
     scenario: 'edge-cases',
     steps: async ({ openDetail, pressButton, t }) => {
       await openDetail('ザ・グランドパーク');
-      await pressButton(t('detail.more'));
       await pressButton(t('common.edit'));
     },
   },
