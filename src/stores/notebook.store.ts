@@ -1,7 +1,7 @@
 import { Mutex, noop } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { listCacheKeys } from '../domain/publicData/cacheKeys';
-import { removeOrphanFiles } from '../services/photos.service';
+import { type CleanupServices, removeOrphanFiles } from '../services/photos.service';
 import type { Property } from '../types/property.types';
 import type { Services } from '../types/services.types';
 import type { Notebook, NotebookState } from '../types/stores.types';
@@ -14,7 +14,7 @@ export function requireProperty(state: NotebookState, propertyId: string): Prope
   return property;
 }
 
-export function createNotebook(services: Services): Notebook {
+export function createNotebook(services: CleanupServices & Pick<Services, 'clock'>): Notebook {
   const { propertyStore, clock } = services;
   const store = createStore(() => INITIAL_NOTEBOOK_STATE);
   const mutex = new Mutex();
@@ -39,7 +39,6 @@ export function createNotebook(services: Services): Notebook {
   }
 
   async function load(): Promise<void> {
-    if (store.getState().loadStatus === 'failed') store.setState({ loadStatus: 'loading' });
     const loaded = await propertyStore.loadRecords().catch(() => null);
     if (!loaded) {
       // A failed reload leaves a loaded notebook usable.
