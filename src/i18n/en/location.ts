@@ -11,8 +11,8 @@ export const location = {
   },
   issues: {
     unrecognised: 'Address not recognised yet',
-    townNotFound: '{{municipality}}: town not found yet',
-    ambiguous: 'Several places match this address',
+    townNotFound: '{{municipality}} (no town yet)',
+    ambiguous: 'Several places match',
   },
   advice: {
     unrecognised: 'Write it in Japanese, starting with the prefecture or city. You can still save.',
@@ -25,12 +25,12 @@ export const location = {
   towns: {
     choose: 'Choose the town',
     change: 'Change the town',
-    nearby: '{{municipality}}, near {{town}}',
+    nearby: '{{areaName}}, near {{town}}',
     notListed: 'Not listed? Correct the address or paste the building’s coordinates.',
   },
   coordinates: {
     label: 'Coordinates (optional)',
-    placeholder: '35.6563, 139.7941',
+    placeholder: 'Latitude, longitude',
     hint: 'For an exact hazard check, press and hold the building in a map app and copy its coordinates or full link.',
     hintWhenFilled: 'Changing the address clears these coordinates.',
     paste: 'Paste coordinates',

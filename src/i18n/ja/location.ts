@@ -12,8 +12,8 @@ export const location: typeof english = {
   },
   issues: {
     unrecognised: '住所をまだ特定できません',
-    townNotFound: '{{municipality}}（町名は未特定）',
-    ambiguous: '当てはまる場所が複数あります',
+    townNotFound: '{{municipality}}まで特定',
+    ambiguous: '候補が複数あります',
   },
   advice: {
     unrecognised: '都道府県か市区町村から入力してください。このまま保存もできます。',
@@ -26,13 +26,13 @@ export const location: typeof english = {
   towns: {
     choose: '町名を選ぶ',
     change: '町名を選び直す',
-    nearby: '{{municipality}}・{{town}}の近く',
+    nearby: '{{areaName}}・{{town}}の近く',
     notListed: '見つからない場合は、住所を直すか、建物の座標を貼り付けてください。',
   },
   coordinates: {
     label: '座標（任意）',
-    placeholder: '35.6563, 139.7941',
-    hint: '地図アプリで建物を長押しし、座標かURLを貼り付けると、その地点のハザードを調べられます。',
+    placeholder: '緯度, 経度',
+    hint: '地図アプリで建物を長押しして座標かURLを貼り付けると、その地点のハザードを調べられます。',
     hintWhenFilled: '住所を変更すると、この座標は消去されます。',
     paste: '座標を貼り付け',
     clear: '座標を消去',

@@ -28,9 +28,9 @@ export function TownSheet({
   const title = t('location.towns.choose');
 
   function describeCandidate(candidate: TownMatch): string {
-    const municipality = formatMunicipality(candidate.municipality);
+    const areaName = formatMunicipality(candidate.municipality);
     const town = candidate.nearbyTown;
-    return town ? t('location.towns.nearby', { municipality, town }) : municipality;
+    return town ? t('location.towns.nearby', { areaName, town }) : areaName;
   }
 
   return (

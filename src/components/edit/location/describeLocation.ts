@@ -14,7 +14,12 @@ export function formatMunicipality({ prefectureName, name }: Municipality): stri
 }
 
 function describeArea({ townMatch, municipality, addressIssue }: AddressArea, t: TFunction): string {
-  if (townMatch) return `${formatMunicipality(townMatch.municipality)} ${townMatch.town}`;
+  if (townMatch) {
+    const areaName = `${formatMunicipality(townMatch.municipality)} ${townMatch.town}`;
+    return townMatch.nearbyTown
+      ? t('location.towns.nearby', { areaName, town: townMatch.nearbyTown })
+      : areaName;
+  }
   if (addressIssue === 'ambiguous') return t('location.issues.ambiguous');
   if (municipality)
     return t('location.issues.townNotFound', { municipality: formatMunicipality(municipality) });
