@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { Photo } from '../../types/property.types';
+import { Icon } from '../ui/Icon';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { getPhotoLabel } from './getPhotoLabel';
+import { PhotoImage } from './PhotoImage';
+
+function MissingThumbnail(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 items-center justify-center gap-1 p-1">
+      <Icon name="image-off-outline" color="muted" />
+      <Text variant="tag" tone="muted" className="text-center">
+        {t('photos.missing.short')}
+      </Text>
+    </View>
+  );
+}
+
+interface PhotoTileProps {
+  photo: Photo;
+  index: number;
+  /** Shown below the thumbnail. */
+  children?: ReactNode;
+}
+
+/** A square thumbnail that opens the viewer. */
+export function PhotoTile({ photo, index, children }: PhotoTileProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={getPhotoLabel(t, photo, index)}
+      onPress={() => navigation.navigate('PhotoViewer', { propertyId: photo.propertyId, photoId: photo.id })}
+      className="active:opacity-70"
+    >
+      <View className="aspect-square w-full overflow-hidden rounded-field bg-field">
+        <PhotoImage fileName={photo.fileName} fallback={<MissingThumbnail />}>
+          {index === 0 && (
+            <View className="flex-row p-1.5">
+              <Tag label={t('photos.cover')} tone="accent" />
+            </View>
+          )}
+        </PhotoImage>
+      </View>
+      {children}
+    </Pressable>
+  );
+}

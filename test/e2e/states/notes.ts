@@ -1,0 +1,63 @@
+async function openNewNote({ openDetail, pressButton, t }) {
+  await openDetail();
+  await pressButton(t('notes.new'));
+}
+
+async function writeNote(preview, text) {
+  await openNewNote(preview);
+  await preview.fillField(preview.t('notes.label'), text);
+}
+
+async function openSavedNote({ openDetail, pressButton }) {
+  await openDetail();
+  await pressButton(/大規模修繕/);
+}
+
+const scrollTo = ({ findByRole, t }) => findByRole('heading', t('notes.title'));
+
+export const states = [
+  {
+    name: 'section-empty',
+    scenario: 'populated',
+    steps: ({ openDetail }) => openDetail('リバーコート西葛西'),
+    scrollTo,
+  },
+  {
+    name: 'section-long',
+    scenario: 'edge-cases',
+    steps: async (preview) => {
+      const { openDetail, pressButton, fillField, findText, t } = preview;
+      await openDetail();
+      for (const text of ['駐輪場は空きあり。', 'Ask about the pet rules.\nAsk about parking.']) {
+        await pressButton(t('notes.new'));
+        await fillField(t('notes.label'), text);
+        await pressButton(t('common.save'));
+      }
+      await findText(t('notes.saved')).waitFor({ state: 'hidden' });
+    },
+    scrollTo,
+  },
+  { name: 'new', scenario: 'populated', steps: openNewNote },
+  { name: 'edit', scenario: 'populated', steps: openSavedNote },
+  {
+    name: 'too-long',
+    scenario: 'populated',
+    steps: (preview) => writeNote(preview, '日当たり良好。'.repeat(290)),
+  },
+  {
+    name: 'discard',
+    scenario: 'populated',
+    steps: async (preview) => {
+      await writeNote(preview, '日当たり良好。');
+      await preview.pressButton(preview.t('common.back'));
+    },
+  },
+  {
+    name: 'delete',
+    scenario: 'populated',
+    steps: async (preview) => {
+      await openSavedNote(preview);
+      await preview.pressButton(preview.t('notes.delete.open'));
+    },
+  },
+];
