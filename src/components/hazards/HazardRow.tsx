@@ -63,11 +63,14 @@ export function HazardRow({ property, info }: HazardProps): ReactElement {
         <View className="flex-row items-center gap-3">
           <IconTile icon={HAZARD_ICONS[hazard]} />
           <View className="flex-1">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <View className="flex-row flex-wrap items-center gap-x-2">
               <Text variant="bodyLarge" isBold>
                 {name}
               </Text>
-              <LevelIndicator info={info} />
+              <View className="-mr-1 ml-auto flex-row items-center gap-1">
+                <LevelIndicator info={info} />
+                <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="outline" />
+              </View>
             </View>
             <Text variant="caption" tone="muted">
               {resultText}
@@ -77,9 +80,6 @@ export function HazardRow({ property, info }: HazardProps): ReactElement {
                 {warning}
               </Text>
             )}
-          </View>
-          <View className="-mx-1.5">
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="outline" />
           </View>
         </View>
       </Pressable>

@@ -13,7 +13,7 @@ import { HazardMeaning, type HazardProps } from './HazardMeaning';
 import { MapLegend } from './MapLegend';
 
 const MAP_SIZE = 136;
-const STACKED_MAP_SIZE = 180;
+const STACKED_MAP_SIZE = 240;
 const UNREAD_GRID = createUnreadGrid();
 
 /** The map of an expanded row. Mounting it fetches the neighbouring tiles. */

@@ -54,19 +54,11 @@ export function HazardsSection({ assessment }: { assessment: Assessment }): Reac
     );
   }
 
-  const accessory = (
-    <View className="shrink flex-row flex-wrap items-center gap-x-2">
-      <FetchedDate snapshot={oldestResult} />
-      {areHazardsPartial(assessment) && (
-        <Tag
-          tone="accent"
-          label={t('hazards.partial', { knownCount: knownHazardCount, totalCount: hazards.length })}
-        />
-      )}
-    </View>
-  );
+  const isPartial = areHazardsPartial(assessment);
+  const fetchedDate = <FetchedDate snapshot={oldestResult} />;
+  const partialLabel = t('hazards.partial', { knownCount: knownHazardCount, totalCount: hazards.length });
   return (
-    <Section title={title} accessory={accessory}>
+    <Section title={title} accessory={isPartial ? <Tag tone="accent" label={partialLabel} /> : fetchedDate}>
       <HazardNotices propertyId={propertyId} hazards={hazardsByAge} />
       <Card padding="rows">
         <DividedList key={publicData.pointKey}>
@@ -75,16 +67,20 @@ export function HazardsSection({ assessment }: { assessment: Assessment }): Reac
           ))}
         </DividedList>
       </Card>
-      <PointFootnote property={property} />
-      {getUsualErrorM(property.locationPrecision) !== null && (
-        <TextLink
-          label={t('hazards.point.correct')}
-          className="-mb-2 -mt-5 ml-6 self-start"
-          onPress={() =>
-            navigation.navigate('Edit', { mode: 'existing', propertyId, initialSection: 'location' })
-          }
-        />
-      )}
+      <View>
+        <PointFootnote property={property} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 pl-6 pr-1">
+          {isPartial && fetchedDate}
+          {getUsualErrorM(property.locationPrecision) !== null && (
+            <TextLink
+              label={t('hazards.point.correct')}
+              onPress={() =>
+                navigation.navigate('Edit', { mode: 'existing', propertyId, initialSection: 'location' })
+              }
+            />
+          )}
+        </View>
+      </View>
     </Section>
   );
 }

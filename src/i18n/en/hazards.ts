@@ -39,7 +39,7 @@ export const hazards = {
     failed: 'Couldn’t fetch',
     outOfDate: '{{zone}} · out of date',
   },
-  failed: 'Couldn’t fetch: {{names}}',
+  failed: 'Couldn’t fetch the data for {{names}}',
   failedDetail: 'The disaster score leaves out what is unknown, so it may be too high.',
   meaning: {
     separator: ' ',

@@ -19,7 +19,7 @@ export const hazards: typeof english = {
   zones: {
     outside: '公表された区域の外',
     unclassified: '区域内の可能性（程度不明）',
-    notCovered: 'この地域は未提供',
+    notCovered: 'この地域のデータは未提供',
     warning: '警戒区域',
     specialWarning: '特別警戒区域',
     awaitingDesignation: '{{zone}}（指定前）',
@@ -41,7 +41,7 @@ export const hazards: typeof english = {
     failed: '取得できませんでした',
     outOfDate: '{{zone}}（古いデータ）',
   },
-  failed: '{{names}}を取得できませんでした',
+  failed: '{{names}}のデータを取得できませんでした',
   failedDetail: '不明な項目はスコアに含まれないため、実際より高く出ている可能性があります。',
   meaning: {
     separator: '',
