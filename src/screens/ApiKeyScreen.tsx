@@ -58,6 +58,7 @@ export function ApiKeyScreen({ navigation }: ScreenProps<'ApiKey'>): ReactElemen
             label={t(hasKey ? 'settings.apiKey.newField' : 'settings.apiKey.field')}
             hint={t('settings.apiKey.storage')}
             error={failure ? t(`settings.apiKey.errors.${failure}`) : undefined}
+            placeholder={t('settings.apiKey.placeholder')}
             value={text}
             maxLength={MAX_API_KEY_LENGTH}
             secureTextEntry={isMasked}

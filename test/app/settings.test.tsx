@@ -367,6 +367,6 @@ describe('monthly cost', () => {
 
     await pressButton(/^Change the loan/);
 
-    expect(screen.getByText('Loan payment on a ¥49,800,000 home')).toBeOnTheScreen();
+    expect(screen.getByText('Loan payment on a ¥49.8M home')).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ import { useCostText } from './useCostText';
 
 export function CashNeededCard({ cash }: { cash: CashNeeded }): ReactElement {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatter();
+  const { formatPrice, formatYen } = useFormatter();
   const { formatEstimate } = useCostText();
   return (
     <Card title={t('costs.cashTitle')} className="gap-3">
@@ -31,7 +31,7 @@ export function CashNeededCard({ cash }: { cash: CashNeeded }): ReactElement {
           highPercent: PURCHASE_COST_PERCENT.high,
           low: formatEstimate(cash.total.lowYen),
           high: formatEstimate(cash.total.highYen),
-          brokerage: formatPrice(cash.brokerageCapYen),
+          brokerage: formatYen(cash.brokerageCapYen),
         })}
       </Text>
     </Card>

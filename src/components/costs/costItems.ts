@@ -9,7 +9,7 @@ export const COST_COLOR_CLASSES: Record<CostItem['field'], string> = {
   loanPaymentYen: 'bg-heading',
   mgmtFeeYen: 'bg-accent',
   repairFundYen: 'bg-range',
-  groundRentYen: 'bg-outline',
+  groundRentYen: 'bg-positive',
 };
 
 /** A fee that is not entered is an empty dashed outline. */

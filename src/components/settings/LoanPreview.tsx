@@ -18,7 +18,7 @@ interface LoanPreviewProps {
 export function LoanPreview({ priceYen, loan }: LoanPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatYen, formatPrice, formatCompactPrice } = useFormatter();
-  const title = t('settings.loan.previewTitle', { price: formatPrice(priceYen) });
+  const title = t('settings.loan.previewTitle', { price: formatCompactPrice(priceYen) });
   const cost = loan && calculateMonthlyCost({ ...NO_FEES, askingPriceYen: priceYen }, loan);
   return (
     <ResultPanel
@@ -27,7 +27,7 @@ export function LoanPreview({ priceYen, loan }: LoanPreviewProps): ReactElement 
       figures={[
         {
           label: t('settings.loan.principal'),
-          value: cost ? formatCompactPrice(cost.principalYen) : NO_VALUE,
+          value: cost ? formatPrice(cost.principalYen) : NO_VALUE,
         },
         {
           label: cost

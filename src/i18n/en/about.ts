@@ -1,8 +1,8 @@
 export const about = {
   titles: { privacy: 'Privacy', disclaimer: 'Disclaimer', credits: 'Data sources', licences: 'Licences' },
   subtitles: {
-    privacy: 'Your notebook stays on this phone',
-    disclaimer: 'For reference only, not advice',
+    privacy: 'Stored only on this phone',
+    disclaimer: 'For reference only',
     credits: 'Land ministry open data',
     licences: 'Font and icons',
   },

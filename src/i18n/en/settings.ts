@@ -10,7 +10,7 @@ export const settings = {
   language: { title: 'Language', system: 'Same as phone', en: 'English', ja: '日本語' },
   loan: {
     title: 'Loan',
-    example: 'These figures are an example, not an offer. Replace them with your bank’s terms.',
+    example: 'These figures are an example. Replace them with your bank’s terms.',
     previewTitle: 'Loan payment on a {{price}} home',
     atHigherRate: 'At a higher rate',
     principal: 'You borrow',
@@ -54,6 +54,7 @@ export const settings = {
     applyLink: 'Open the application form',
     field: 'API key',
     newField: 'New API key',
+    placeholder: 'Paste your key',
     show: 'Show the key',
     hide: 'Hide the key',
     storage: 'Kept in this phone’s secure storage. It is sent only to the ministry and is never exported.',

@@ -9,7 +9,7 @@ export const about: typeof english = {
   },
   subtitles: {
     privacy: '記録はこの端末だけに保存',
-    disclaimer: '参考情報であり、助言ではありません',
+    disclaimer: 'スコアは参考情報です',
     credits: '国土交通省のオープンデータ',
     licences: 'フォントとアイコン',
   },
@@ -59,9 +59,9 @@ export const about: typeof english = {
     },
   },
   credits: {
-    libraryTitle: '相場・用途地域・災害リスク',
+    libraryTitle: '公的データ',
     apiNotice: '不動産情報ライブラリのAPIから、この端末が直接取得しています。',
-    libraryLink: '不動産情報ライブラリのトップページ',
+    libraryLink: '不動産情報ライブラリ（トップ）',
     townsTitle: '住所',
     towns:
       '町丁目の位置は国土交通省の位置参照情報を加工したものです。市区町村の名称とコードは日本郵便の郵便番号データによります。',

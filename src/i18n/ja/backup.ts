@@ -2,7 +2,7 @@ import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
   export: {
-    title: 'すべてのデータを書き出す',
+    title: '全データを書き出す',
     preparing: '書き出しを準備しています…',
     neverExported: 'まだ書き出していません',
     lastExported: '前回：{{date}}',
@@ -20,7 +20,7 @@ export const backup: typeof english = {
   },
   import: {
     title: 'データを読み込む',
-    subtitle: '書き出したJSONファイルから',
+    subtitle: 'JSONファイルから復元',
     introTitle: 'ファイルから復元',
     introMessage:
       '住みくらべで書き出したファイルを選んでください。複数に分かれている場合はまとめて選べます。読み込む前に内容を確認できます。',

@@ -14,6 +14,7 @@ export const costs: typeof english = {
   loanTerms_one: '{{count}}年・金利{{rate}}・頭金{{downPayment}}',
   loanTerms_other: '{{count}}年・金利{{rate}}・頭金{{downPayment}}',
   exampleTerms: '例：{{terms}}',
+  loanAndFees: 'ローン{{loanPayment}}＋管理費等{{fees}}',
   setLoan: '自分のローン条件を入力',
   changeLoan: 'ローン条件を変更',
   atRate: '金利{{rate}}の場合',

@@ -12,7 +12,7 @@ export const settings: typeof english = {
   language: { title: '言語', system: '端末の設定に合わせる', en: 'English', ja: '日本語' },
   loan: {
     title: '住宅ローン',
-    example: 'この数字は一例で、実際の借入条件ではありません。金融機関の条件に書き換えてください。',
+    example: 'この数字は一例です。金融機関の条件に書き換えてください。',
     previewTitle: '{{price}}の物件のローン返済額',
     atHigherRate: '金利が高い場合',
     principal: '借入額',
@@ -31,7 +31,7 @@ export const settings: typeof english = {
       },
       downPaymentPercent: {
         label: '頭金',
-        suffix: '%（物件価格の）',
+        suffix: '%（物件価格比）',
         error: '頭金は物件価格の{{min}}〜{{max}}%で入力してください',
       },
     },
@@ -59,6 +59,7 @@ export const settings: typeof english = {
     applyLink: '申請フォームを開く',
     field: 'APIキー',
     newField: '新しいAPIキー',
+    placeholder: 'キーを貼り付け',
     show: 'キーを表示',
     hide: 'キーを隠す',
     storage: '端末の保護された領域に保存します。国土交通省以外には送らず、書き出しにも含めません。',
@@ -78,7 +79,7 @@ export const settings: typeof english = {
     removed: 'キーを削除しました',
   },
   cache: {
-    title: '取得した公的データを消去',
+    title: '公的データを消去',
     subtitle: 'メモと写真は残ります',
     confirmTitle: '公的データを消去しますか？',
     confirmMessage:
