@@ -140,7 +140,7 @@ describe('manual entry', () => {
     fireEvent.changeText(screen.getByLabelText('Asking price'), '6290.6');
     await settleApp();
 
-    expect(screen.getByText('万円 · ¥62,906,000')).toBeOnTheScreen();
+    expect(screen.getByText('= ¥62,906,000')).toBeOnTheScreen();
   });
 
   it("clears the floor's error when the total is corrected", async () => {
@@ -222,6 +222,28 @@ describe('editing a saved property', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: '木場の角部屋' })).toBeOnTheScreen();
+  });
+
+  it('opens at the location when an address is missing', async () => {
+    await renderApp({
+      properties: [
+        buildProperty({
+          address: '',
+          municipalityCode: null,
+          town: null,
+          lat: null,
+          lon: null,
+          locationPrecision: null,
+        }),
+      ],
+    });
+    await openDetail();
+    await userEvent.press(screen.getAllByRole('button', { name: 'Add address' })[0]);
+    fireEvent(screen.getByRole('heading', { name: 'Location' }), 'layout', {
+      nativeEvent: { layout: { y: 800 } },
+    });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 800, animated: false });
   });
 
   it('clears the structure on a second tap', async () => {

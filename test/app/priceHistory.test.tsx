@@ -55,7 +55,7 @@ describe('the price history', () => {
 
   it('restores the previous price when the latest entry is removed', async () => {
     const services = await openProperty(REDUCED_PROPERTY);
-    await pressButton('All 2 prices');
+    await pressButton('See all 2');
     await pressButton('Remove ¥49,800,000 of 1 Aug 2026');
     await pressButton('Remove');
 

@@ -4,7 +4,7 @@ export const priceHistory = {
   changedOn: 'Changed on {{date}}',
   previousPrice: 'Was {{price}}',
   firstRecorded: '{{date}} · first recorded',
-  showAll: 'All {{entryCount}} prices',
+  showAll: 'See all {{entryCount}}',
   noListing: 'Add the listing URL in Edit to check it for changes.',
   remove: {
     hint: 'Remove a price that was entered by mistake.',
