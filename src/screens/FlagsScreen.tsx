@@ -34,7 +34,7 @@ export function FlagsScreen({ route }: ScreenProps<'Flags'>): ReactElement | nul
         {flags.map((flag) => (
           <FlagExplanation key={flag.kind} flag={flag} />
         ))}
-        {unknownChecks.length > 0 && <UnknownChecks propertyId={property.id} unknownChecks={unknownChecks} />}
+        {unknownChecks.length > 0 && <UnknownChecks publicData={publicData} unknownChecks={unknownChecks} />}
         {notFlaggedTopics.length > 0 && (
           <Section title={t('flags.notFlaggedTitle')}>
             <Card padding="rows">

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { StorageError } from '../../src/utils/errors';
 import { buildNote, buildProperty, PROPERTY_IDS } from '../factories';
+import { createFakeConnectivity } from '../fakes/services';
 import { openDetail, openTab, pressButton, pressByRole, renderApp } from '../support/renderApp';
 
 const DISCLAIMER =
@@ -122,16 +124,17 @@ describe('the selection', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   });
 
-  it('finds a property in a long list by search', async () => {
-    const properties = Array.from({ length: 30 }, (_value, index) =>
-      buildProperty({ id: `00000000-0000-4000-8000-0000000001${index + 10}`, name: `Unit ${index + 10}` }),
+  it('finds one of 1,000 properties by search', async () => {
+    const properties = range(1_000, 2_000).map((unitNumber) =>
+      buildProperty({ id: `00000000-0000-4000-8000-00000000${unitNumber}`, name: `Unit ${unitNumber}` }),
     );
-    const { user } = await openComparison({ properties, selectedCount: 0 });
+    const connectivity = createFakeConnectivity(false);
+    const { user } = await openComparison({ properties, connectivity, selectedCount: 0 });
     await pressButton('Choose properties');
 
-    await user.paste(screen.getByPlaceholderText(/^Name/), 'unit 39');
+    await user.paste(screen.getByPlaceholderText('Name, address or station'), 'unit 1999');
 
-    expect(screen.getByRole('checkbox')).toHaveTextContent(/^Unit 39/);
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/Unit 1999/);
   });
 });
 
@@ -141,7 +144,7 @@ describe('sharing', () => {
     await pressButton('Share comparison');
     await pressButton('Share as text');
     expect(services.sharing.shareText).toHaveBeenCalledWith(
-      expect.stringContaining('Asking price: [A] ¥56,000,000 / [B] ¥49,800,000 ✓'),
+      expect.stringContaining('[A] ¥56M  [B] ¥49.8M ✓'),
     );
   });
 

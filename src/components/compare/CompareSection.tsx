@@ -18,7 +18,7 @@ export function CompareRow({ row, properties, layout }: ColumnProps & { row: Com
   const { labelWidth, hasWideColumns } = layout;
   const label = t(`compare.rows.${row.id}.label`);
   return (
-    <View className={labelWidth === null ? 'gap-0.5 py-1' : 'flex-row items-center py-1.5'}>
+    <View className={labelWidth === null ? 'gap-1 py-1' : 'flex-row items-center py-1.5'}>
       <Text aria-hidden variant="caption" tone="muted" className="pl-2" style={{ width: labelWidth }}>
         {labelWidth === null ? label : t(`compare.rows.${row.id}.shortLabel`)}
       </Text>

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeMissingInput } from '../../domain/flags/describeFlag';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { CheckResults } from '../../types/flag.types';
+import type { PublicData } from '../../types/publicData.types';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/Divider';
@@ -10,11 +12,11 @@ import { Section } from '../ui/Section';
 import { TOPIC_ICONS } from './flagIcons';
 
 interface UnknownChecksProps {
-  propertyId: string;
+  publicData: PublicData;
   unknownChecks: CheckResults['unknownChecks'];
 }
 
-export function UnknownChecks({ propertyId, unknownChecks }: UnknownChecksProps): ReactElement {
+export function UnknownChecks({ publicData, unknownChecks }: UnknownChecksProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const hasEditableInput = unknownChecks.some(({ missingInput }) => missingInput !== 'hazardData');
@@ -27,7 +29,7 @@ export function UnknownChecks({ propertyId, unknownChecks }: UnknownChecksProps)
               key={topic}
               icon={TOPIC_ICONS[topic]}
               title={t(`flags.topics.${topic}`)}
-              subtitle={t(`flags.missingInputs.${missingInput}`)}
+              subtitle={describeMissingInput(missingInput, publicData, t)}
             />
           ))}
         </DividedList>
@@ -37,7 +39,9 @@ export function UnknownChecks({ propertyId, unknownChecks }: UnknownChecksProps)
             variant="tonal"
             icon="pencil-outline"
             label={t('flags.addDetails')}
-            onPress={() => navigation.navigate('Edit', { mode: 'existing', propertyId })}
+            onPress={() =>
+              navigation.navigate('Edit', { mode: 'existing', propertyId: publicData.propertyId })
+            }
             className="mb-3 mt-1"
           />
         )}

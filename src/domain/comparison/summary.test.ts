@@ -29,7 +29,7 @@ describe('createPropertySummary', () => {
 
   it('gives the estimate with its range and the difference', () => {
     expect(summarizeProperty({ publicData: { market: { estimate: buildEstimate(56_000_000) } } })).toContain(
-      '・Similar units today: ¥56M (80% range ¥47.6M–¥64.4M); asking −¥5.6M',
+      '・Similar units today: ¥56M (80% range ¥47.6M–¥64.4M); the asking price differs by −¥5.6M',
     );
   });
 
@@ -97,16 +97,22 @@ describe('createComparisonSummary', () => {
   });
 
   it('marks the best value of a row', () => {
-    expect(summarizeComparison()).toContain('\nAsking price: [A] ¥50,400,000 / [B] ¥49,800,000 ✓\n');
+    expect(summarizeComparison()).toContain('\nAsking price\n\u3000[A] ¥50.4M  [B] ¥49.8M ✓\n');
   });
 
   it('states an unknown fact as unknown', () => {
-    expect(summarizeComparison()).toContain('\nFloor: [A] 9F / [B] Unknown\n');
+    expect(summarizeComparison()).toContain('\nFloor\n\u3000[A] 9F  [B] Unknown\n');
+  });
+
+  it('gives each value with a remark its own line', () => {
+    expect(summarizeComparison()).toContain(
+      '\nWalk to the station\n\u3000[A] 6 min (木場)\n\u3000[B] 6 min (木場)\n',
+    );
   });
 
   it('lists notes under the letter of their property', () => {
     expect(summarizeComparison({ [PROPERTY_IDS[1]]: [buildNote()] })).toContain(
-      '\n■ Notes on B\n・15 Aug 2026 Bright living room\n',
+      '\n■ Notes on [B]\n・15 Aug 2026 Bright living room\n',
     );
   });
 

@@ -1,7 +1,7 @@
 import type { ComparisonContext, ComparisonRow, ComparisonSection } from '../../types/comparison.types';
 import type { Note } from '../../types/property.types';
 import type { Assessment } from '../../types/score.types';
-import { describeCell } from './cells';
+import { describeCell, listRemarks } from './cells';
 import { buildComparison } from './comparison';
 import { listEvidenceLines } from './evidence';
 import { listFooterLines } from './footer';
@@ -12,6 +12,7 @@ export type SharedNotes = Record<string, Note[]>;
 // Plain characters, because chat apps render no markup and use proportional fonts.
 const HEADING_MARK = '■';
 const BULLET = '・';
+const INDENT = '\u3000';
 const BEST_MARK = '✓';
 
 function joinParagraphs(paragraphs: string[][]): string {
@@ -21,8 +22,9 @@ function joinParagraphs(paragraphs: string[][]): string {
     .join('\n\n');
 }
 
-function getColumnLetter(columnIndex: number): string {
-  return String.fromCharCode('A'.charCodeAt(0) + columnIndex);
+/** "[A]", "[B]" and so on. The brackets keep a letter apart from a value such as "B1F". */
+function getColumnTag(columnIndex: number): string {
+  return `[${String.fromCharCode('A'.charCodeAt(0) + columnIndex)}]`;
 }
 
 function listIdentityLines({ property }: Assessment, prefix = ''): string[] {
@@ -46,11 +48,28 @@ function listSectionLines(
   return [...heading, ...rows.flatMap(listRowLines)];
 }
 
-function formatRowLine(row: ComparisonRow, values: string[], { t }: ComparisonContext): string {
-  return t('share.line', {
-    label: t(`compare.rows.${row.id}.label`),
-    value: values.join(t('share.valueSeparator')),
+function listPropertyRowLines(
+  row: ComparisonRow,
+  assessment: Assessment,
+  context: ComparisonContext,
+): string[] {
+  const label = context.t(`compare.rows.${row.id}.label`);
+  return [
+    ...row.cells.map((cell) => context.t('share.line', { label, value: describeCell(cell, context) })),
+    ...listEvidenceLines(row.id, assessment, context).map((line) => `${BULLET}${line}`),
+  ];
+}
+
+/** Short values share a line. Values with remarks get one each, or a chat bubble would wrap mid-value. */
+function listComparisonRowLines({ id, cells }: ComparisonRow, context: ComparisonContext): string[] {
+  const { t } = context;
+  const hasRemarks = cells.some((cell) => listRemarks(cell).length > 0);
+  const values = cells.map((cell, index) => {
+    const value = `${getColumnTag(index)} ${hasRemarks ? describeCell(cell, context) : cell.text}`;
+    return cell.isBest ? `${value} ${BEST_MARK}` : value;
   });
+  const valueLines = hasRemarks ? values : [values.join(t('share.valueSeparator'))];
+  return [t(`compare.rows.${id}.label`), ...valueLines.map((line) => `${INDENT}${line}`)];
 }
 
 export function createPropertySummary(
@@ -58,14 +77,7 @@ export function createPropertySummary(
   notes: SharedNotes,
   context: ComparisonContext,
 ): string {
-  const listRowLines = (row: ComparisonRow): string[] => [
-    formatRowLine(
-      row,
-      row.cells.map((cell) => describeCell(cell, context)),
-      context,
-    ),
-    ...listEvidenceLines(row.id, assessment, context).map((line) => `${BULLET}${line}`),
-  ];
+  const listRowLines = (row: ComparisonRow): string[] => listPropertyRowLines(row, assessment, context);
   return joinParagraphs([
     listIdentityLines(assessment),
     ...buildComparison([assessment], context).map((section) =>
@@ -82,25 +94,19 @@ export function createComparisonSummary(
   context: ComparisonContext,
 ): string {
   const { t } = context;
-  const listRowLines = (row: ComparisonRow): string[] => {
-    const values = row.cells.map(
-      (cell, index) =>
-        `[${getColumnLetter(index)}] ${describeCell(cell, context)}${cell.isBest ? ` ${BEST_MARK}` : ''}`,
-    );
-    return [formatRowLine(row, values, context)];
-  };
+  const listRowLines = (row: ComparisonRow): string[] => listComparisonRowLines(row, context);
   return joinParagraphs([
     [
       t('share.comparisonTitle', { propertyCount: assessments.length }),
       t('share.bestLegend', { mark: BEST_MARK }),
     ],
-    ...assessments.map((assessment, index) => listIdentityLines(assessment, `[${getColumnLetter(index)}] `)),
+    ...assessments.map((assessment, index) => listIdentityLines(assessment, `${getColumnTag(index)} `)),
     ...buildComparison(assessments, context).map((section) =>
       listSectionLines(section, listRowLines, context),
     ),
     ...assessments.map(({ property }, index) =>
       listNoteLines(
-        t('share.propertyNotes', { letter: getColumnLetter(index) }),
+        t('share.propertyNotes', { columnTag: getColumnTag(index) }),
         notes[property.id],
         context,
       ),

@@ -1,7 +1,10 @@
 import type { TFunction } from 'i18next';
 import { formatArea } from '../../i18n/formatNumber';
 import type { Formatter } from '../../i18n/formatters';
-import type { CheckResults, Flag } from '../../types/flag.types';
+import type { CheckResults, Flag, MissingInput } from '../../types/flag.types';
+import type { HazardKind } from '../../types/hazard.types';
+import type { PublicData } from '../../types/publicData.types';
+import { listHazardsOfUnknownDepth } from './flags';
 
 export interface FlagText {
   title: string;
@@ -9,12 +12,16 @@ export interface FlagText {
   question: string;
 }
 
+function joinHazardNames(hazards: HazardKind[], t: TFunction): string {
+  return hazards.map((hazard) => t(`hazards.names.${hazard}`)).join(t('compare.listSeparator'));
+}
+
 function getFigures(flag: Flag, t: TFunction, formatter: Formatter): Record<string, string | number> {
   switch (flag.kind) {
     case 'waterReach':
       return {
         floor: formatter.formatFloor(flag.floor),
-        hazards: flag.hazards.map((hazard) => t(`hazards.names.${hazard}`)).join(t('compare.listSeparator')),
+        hazards: joinHazardNames(flag.hazards, t),
       };
     case 'nearTaxArea':
       return { area: formatArea(flag.areaM2), thresholdM2: flag.thresholdM2 };
@@ -35,4 +42,15 @@ export function describeFlag(flag: Flag, t: TFunction, formatter: Formatter): Fl
 export function describeUnknownChecks(unknownChecks: CheckResults['unknownChecks'], t: TFunction): string {
   const topics = unknownChecks.map(({ topic }) => t(`flags.topics.${topic}`));
   return t('flags.unknownSummary', { topics: topics.join(t('compare.listSeparator')) });
+}
+
+export function describeMissingInput(
+  missingInput: MissingInput,
+  publicData: PublicData,
+  t: TFunction,
+): string {
+  if (missingInput !== 'hazardData') return t(`flags.missingInputs.${missingInput}`);
+  return t('flags.missingInputs.hazardData', {
+    hazards: joinHazardNames(listHazardsOfUnknownDepth(publicData), t),
+  });
 }

@@ -24,20 +24,26 @@ function createUnknownOutcome(missingInput: MissingInput): CheckOutcome {
   return { status: 'unknown', missingInput };
 }
 
-function checkWaterReach({ floor }: PropertyFacts, { hazards }: PublicData): CheckOutcome {
-  if (floor !== null) {
-    const reachingHazards = WATER_HAZARDS.filter((hazard) => {
-      const { zone } = hazards[hazard];
-      return zone?.kind === 'depth' && canWaterReachFloor(zone, floor);
-    });
-    if (reachingHazards.length > 0) {
-      return createFlaggedOutcome({ kind: 'waterReach', floor, hazards: reachingHazards });
-    }
+export function listHazardsOfUnknownDepth({ hazards }: PublicData): HazardKind[] {
+  return WATER_HAZARDS.filter((hazard) => {
+    const zoneKind = hazards[hazard].zone?.kind;
+    return zoneKind !== 'depth' && zoneKind !== 'outside';
+  });
+}
+
+function checkWaterReach({ floor }: PropertyFacts, publicData: PublicData): CheckOutcome {
+  const depthZones = WATER_HAZARDS.flatMap((hazard) => {
+    const { zone } = publicData.hazards[hazard];
+    return zone?.kind === 'depth' ? [{ hazard, zone }] : [];
+  });
+  if (depthZones.length > 0) {
+    if (floor === null) return createUnknownOutcome('floor');
+    const hazards = depthZones
+      .filter(({ zone }) => canWaterReachFloor(zone, floor))
+      .map(({ hazard }) => hazard);
+    if (hazards.length > 0) return createFlaggedOutcome({ kind: 'waterReach', floor, hazards });
   }
-  const zoneKinds = WATER_HAZARDS.map((hazard) => hazards[hazard].zone?.kind);
-  if (floor === null && zoneKinds.includes('depth')) return createUnknownOutcome('floor');
-  const isEveryDepthKnown = zoneKinds.every((kind) => kind === 'depth' || kind === 'outside');
-  return isEveryDepthKnown ? NOT_FLAGGED : createUnknownOutcome('hazardData');
+  return listHazardsOfUnknownDepth(publicData).length > 0 ? createUnknownOutcome('hazardData') : NOT_FLAGGED;
 }
 
 function checkSeismicStandard({ builtYear }: PropertyFacts): CheckOutcome {

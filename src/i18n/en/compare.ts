@@ -10,7 +10,7 @@ export const compare = {
   withRemarks: '{{text}} ({{remarks}})',
   listSeparator: ', ',
   explanation:
-    'Unknown values never count as best. A row has no mark when its best value lacks data that another property has.',
+    'A “partial” value lacks some data and may look better than it is. Unknown values never count as best. A row has no mark when its best value lacks data that another property has.',
   editLoan: 'Edit loan',
   empty: {
     title: 'Add at least two properties to compare',
@@ -38,7 +38,7 @@ export const compare = {
     tsuboPrice: { shortLabel: 'Per tsubo', label: 'Price per tsubo', unit: 'yen' },
     deviation: { shortLabel: 'vs median', label: 'Against the median sale', unit: '%' },
     estimate: { shortLabel: 'vs estimate', label: 'Against the estimate', unit: '%' },
-    monthlyCost: { shortLabel: 'Monthly total', label: 'Monthly total', unit: 'yen a month' },
+    monthlyCost: { shortLabel: 'Monthly', label: 'Monthly total', unit: 'yen a month' },
     mgmtFee: { shortLabel: 'Mgmt fee', label: 'Management fee', unit: 'yen a month' },
     repairFund: { shortLabel: 'Repair reserve', label: 'Repair reserve', unit: 'yen a month' },
     groundRent: { shortLabel: 'Ground rent', label: 'Ground rent', unit: 'yen a month' },

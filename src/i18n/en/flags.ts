@@ -17,17 +17,17 @@ export const flags = {
   },
   notFlagged: {
     water: 'No mapped depth reaches this floor. Lifts, power and water can still fail in a flood.',
-    seismic: 'Probably built to the standard of 1981.',
+    seismic: 'Probably built to the new standard, in force since 1981.',
     tenure: 'Freehold.',
     reserve: 'Not below the ministry’s guideline range.',
-    taxArea: 'Not just above 40 or 50 m². Smaller units may not qualify for the deduction.',
+    taxArea: 'Not close to a threshold. A unit under 50 m² may still not qualify.',
   },
   missingInputs: {
     landTenure: 'It isn’t recorded whether the land is freehold or leasehold.',
     repairFundYen: 'The monthly repair reserve isn’t recorded.',
     totalFloors: 'The guideline is higher for towers, and the number of floors isn’t recorded.',
     floor: 'The building is in a mapped water zone, and the unit’s floor isn’t recorded.',
-    hazardData: 'The flood, storm surge or tsunami depth isn’t known here. See the local hazard map.',
+    hazardData: '{{hazards}}: no depth is known here. See the local hazard map.',
   },
   kinds: {
     waterReach: {

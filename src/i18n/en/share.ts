@@ -6,9 +6,10 @@ export const share = {
   comparisonTitle: 'Comparing {{propertyCount}} properties',
   bestLegend: '{{mark}} marks the best in a row',
   line: '{{label}}: {{value}}',
-  valueSeparator: ' / ',
+  valueSeparator: '  ',
   notes: 'Notes',
-  propertyNotes: 'Notes on {{letter}}',
-  estimate: 'Similar units today: {{price}} (80% range {{low}}–{{high}}); asking {{difference}}',
+  propertyNotes: 'Notes on {{columnTag}}',
+  estimate:
+    'Similar units today: {{price}} (80% range {{low}}–{{high}}); the asking price differs by {{difference}}',
   median: 'Median of {{saleCount}} closed sales: {{unitPrice}}',
 };

@@ -12,7 +12,7 @@ export const compare: typeof english = {
   withRemarks: '{{text}}（{{remarks}}）',
   listSeparator: '、',
   explanation:
-    '不明な値には印を付けません。最も良い値に、ほかの物件にはあるデータが欠けている場合も印を付けません。',
+    '「一部のみ」はデータが欠けており、実際より良く見える場合があります。不明な値には印を付けません。最も良い値に、ほかの物件にはあるデータが欠けている場合も印を付けません。',
   editLoan: 'ローン条件',
   empty: {
     title: '比較する物件を2件以上追加してください',

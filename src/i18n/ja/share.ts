@@ -8,9 +8,9 @@ export const share: typeof english = {
   comparisonTitle: '{{propertyCount}}件の物件比較',
   bestLegend: '{{mark}}は各項目で最も良い値',
   line: '{{label}}：{{value}}',
-  valueSeparator: '／',
+  valueSeparator: ' ',
   notes: 'メモ',
-  propertyNotes: '{{letter}}のメモ',
-  estimate: '類似住戸の推定価格：{{price}}（80%の範囲 {{low}}〜{{high}}）、売出価格は{{difference}}',
+  propertyNotes: '{{columnTag}}のメモ',
+  estimate: '類似住戸の推定価格：{{price}}（80%の範囲 {{low}}〜{{high}}）、売出価格との差 {{difference}}',
   median: '取引{{saleCount}}件の中央値：{{unitPrice}}',
 };

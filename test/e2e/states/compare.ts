@@ -14,6 +14,7 @@ function compareAfterToggling(names) {
   return async (preview) => {
     await toggleProperties(preview, names);
     await preview.pressButton(preview.t('common.done'));
+    await preview.page.getByRole('dialog', { includeHidden: true }).waitFor({ state: 'detached' });
   };
 }
 

@@ -22,5 +22,5 @@ export const states = [
   },
   { name: 'flagged', scenario: 'populated', steps: openFlags('西葛西'), height: 1500 },
   { name: 'unknown', scenario: 'populated', steps: openFlags('駅前'), height: 1500 },
-  { name: 'none', scenario: 'populated', steps: openFlags('千歳烏山') },
+  { name: 'not-flagged', scenario: 'populated', steps: openFlags('千歳烏山') },
 ];
