@@ -7,7 +7,7 @@ export const backup = {
     uninstallWarning:
       'Uninstalling the app erases everything, and your phone’s cloud backup does not include it. Export to keep a copy.',
     done: 'Your data was exported',
-    partsTitle: 'Save all {{partCount}} files',
+    partsTitle: 'Export in {{partCount}} parts',
     partsMessage: 'Your notebook is too large for one file. Tap each part and save them in the same place.',
     part: 'Part {{partNumber}} of {{partCount}}',
     partShared: 'Shared',
@@ -72,7 +72,7 @@ export const backup = {
     tooLarge: 'It is larger than {{megabyteCount}} MB. Sumikurabe never exports a file that large.',
     unreadable: 'It couldn’t be opened as text. If it is an export in cloud storage, download it first.',
     empty: 'It is empty. Copy the export to this phone again.',
-    notAnExport: 'It is not a Sumikurabe export. Look for a file named sumikurabe-….json.',
+    notAnExport: 'It is not a Sumikurabe export. Look for a .json file whose name starts with “sumikurabe”.',
     wrongEncoding: 'It was saved again in another text encoding. Use the original file, or save it as UTF-8.',
     truncated: 'It is cut off, perhaps by an interrupted download. Copy the export to this phone again.',
     invalidSyntax: 'It is damaged: it was edited or cut off after the export. Use the original file.',

@@ -1,10 +1,6 @@
 import { buildExportText, buildUuid } from '../../backupFactories';
 import { buildPhoto } from '../../factories';
-
-async function openRow({ openTab, pressButton, t }, titleKey) {
-  await openTab('Settings');
-  await pressButton(new RegExp(`^${t(titleKey)}`));
-}
+import { openRow } from './settings';
 
 async function chooseFiles(preview, textsByFileName) {
   await openRow(preview, 'backup.import.title');

@@ -1,6 +1,6 @@
 const ABOUT_HEIGHTS = { privacy: 1500, disclaimer: 1400, credits: 1400, licences: 844 };
 
-async function openRow({ openTab, pressButton, t }, titleKey) {
+export async function openRow({ openTab, pressButton, t }, titleKey) {
   await openTab('Settings');
   await pressButton(new RegExp(`^${t(titleKey)}`));
 }
