@@ -22,7 +22,7 @@ const SAMPLE_MARKETS: Record<string, SampleMarket> = {
     landmarkBuiltYear: 1998,
   },
   '13123': {
-    unitPriceYen: 812_000,
+    unitPriceYen: 809_000,
     districts: ['西葛西', '船堀', '篠崎町', '平井', '東葛西', '中葛西', '南小岩', '瑞江', '一之江'],
     landmarkBuiltYear: 1993,
   },

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { parseStructure } from '../../domain/property/structure';
 import type { PriceClass, Sale, SalesData } from '../../types/market.types';
 import { PublicDataError } from '../../utils/errors';
+import { parseJsonBody } from './parseJson';
 
 const CONDOMINIUM_TYPE = '中古マンション等';
 const RESIDENTIAL_USE = '住宅';
@@ -60,11 +61,9 @@ export function parseSalesBody(body: string): SalesData {
 }
 
 function parseRows(body: string): Row[] {
-  try {
-    return bodySchema.parse(JSON.parse(body)).data;
-  } catch {
-    throw new PublicDataError('malformed', 'Sales body is not JSON with a data array of XIT001 rows.');
-  }
+  const result = bodySchema.safeParse(parseJsonBody(body));
+  if (!result.success) throw new PublicDataError('malformed', 'Sales body has no data array of XIT001 rows.');
+  return result.data.data;
 }
 
 function parseSale(row: Row): Sale | null {

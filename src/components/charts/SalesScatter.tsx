@@ -74,7 +74,7 @@ function Axes({ scaleX, scaleY, formatTick }: Scales & Pick<SalesScatterProps, '
         <Fragment key={yen}>
           <Line x1={left} x2={right} y1={scaleY(yen)} y2={scaleY(yen)} stroke={colors.border} />
           <SvgText {...textProps} x={MARGIN.left - 6} y={scaleY(yen) + 4} textAnchor="end">
-            {formatTick(yen)}
+            {yen === 0 ? 0 : formatTick(yen)}
           </SvgText>
         </Fragment>
       ))}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { type Finding, getPriceTone } from '../../domain/list/findings';
 import { useComparableScope } from '../../hooks/useComparableScope';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatNumber, formatSignedPercent } from '../../i18n/formatNumber';
@@ -10,12 +11,13 @@ import type { Assessment } from '../../types/score.types';
 import { Sparkline } from '../charts/Sparkline';
 import { GradientPanel } from '../ui/Gradient';
 import { Text, type TextTone } from '../ui/Text';
-import { type Direction, getDirection } from './direction';
+import { getDirection } from './direction';
 
-const DEVIATION_TONES: Record<Direction, TextTone> = {
-  below: 'panelPositive',
-  equal: 'onPanel',
-  above: 'panelAccent',
+const PANEL_TONES: Record<Finding['tone'], TextTone> = {
+  positive: 'panelPositive',
+  neutral: 'onPanel',
+  accent: 'panelAccent',
+  negative: 'panelNegative',
 };
 
 interface MedianPanelProps {
@@ -33,9 +35,6 @@ export function MedianPanel({
   const { formatCompactPrice, formatUnitPrice } = useFormatter();
   const { units, source } = useComparableScope(assessment);
   const { comparableCount, trend } = assessment.publicData.market;
-  const direction = getDirection(deviationPct);
-  // A leasehold unit is expected to be below the median, so that is not shown as good news.
-  const isExpectedDiscount = direction === 'below' && assessment.property.landTenure === 'leasehold';
 
   return (
     <GradientPanel className="gap-3">
@@ -43,7 +42,7 @@ export function MedianPanel({
         <Figure
           value={formatSignedPercent(deviationPct)}
           label={t('market.panel.deviation')}
-          tone={isExpectedDiscount ? 'onPanel' : DEVIATION_TONES[direction]}
+          tone={PANEL_TONES[getPriceTone(deviationPct, assessment)]}
         />
         <View className="w-px bg-panel-line" />
         <Figure value={formatCompactPrice(medianUnitPriceYen)} label={t('market.panel.median')} />
@@ -51,15 +50,18 @@ export function MedianPanel({
         <Figure value={formatNumber(comparableCount)} label={t('market.panel.count')} />
       </View>
       <Trend trend={trend} />
-      <View className="gap-0.5 border-t border-panel-line pt-3">
-        <Text tone="onPanel">
-          {t(`market.panel.${direction}`, {
+      <View className="border-t border-panel-line pt-3">
+        <Text tone="onPanel" className="mb-0.5">
+          {t(`market.panel.${getDirection(deviationPct)}`, {
             percent: formatNumber(Math.abs(Math.round(deviationPct))),
             median: formatUnitPrice(medianUnitPriceYen),
           })}
         </Text>
         <Text variant="caption" tone="onPanelMuted">
-          {t('market.panel.scope', { units, source })}
+          {units}
+        </Text>
+        <Text variant="caption" tone="onPanelMuted">
+          {source}
         </Text>
       </View>
     </GradientPanel>

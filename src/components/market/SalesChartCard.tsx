@@ -37,9 +37,13 @@ export const SalesChartCard = memo(function SalesChartCard({
 
   return (
     <Card title={t('market.chart.title')}>
-      <Text variant="caption" tone="muted" className="mb-2">
-        {compact([units, period]).join(' · ')}
-      </Text>
+      <View className="mb-2 flex-row flex-wrap gap-x-2">
+        {compact([units, period]).map((fact) => (
+          <Text key={fact} variant="caption" tone="muted">
+            {fact}
+          </Text>
+        ))}
+      </View>
       <SalesScatter
         points={otherSales.map(toPoint)}
         highlightedPoints={sameBuildingSales.map(toPoint)}

@@ -1,4 +1,4 @@
-export type Direction = 'above' | 'below' | 'equal';
+type Direction = 'above' | 'below' | 'equal';
 
 /** Judged at the displayed precision, so that "0% above" never appears. */
 export function getDirection(percent: number): Direction {

@@ -15,7 +15,6 @@ export const market = {
     above: '{{percent}}% above the median of {{median}}',
     below: '{{percent}}% below the median of {{median}}',
     equal: 'At the median of {{median}}',
-    scope: '{{units}}. {{source}}.',
     trend: 'Median by quarter: {{values}}',
     noSales: 'no sales',
   },
@@ -28,7 +27,8 @@ export const market = {
   },
   leasehold: {
     title: 'This unit is leasehold',
-    detail: 'Most of these sales are freehold, which costs more, so this unit looks cheaper here than it is.',
+    detail:
+      'The sales include freehold units, which usually cost more, so it may look cheaper here than it is.',
   },
   estimate: {
     title: 'Similar units today',
@@ -39,10 +39,10 @@ export const market = {
     below: '{{amount}} ({{percent}}%) below the estimate',
     equal: 'Within 1% of the estimate',
     limits:
-      'About 8 in 10 similar units sell within this range. It cannot see floor, view, condition, walk time or tenure.',
+      'About 8 in 10 similar units sell within this range. The estimate cannot see floor, view, condition, walk time or tenure.',
     townUnknown: 'The town is unknown, so this is for {{municipalityName}} as a whole.',
     none: 'No estimate',
-    tooFewSales: 'It needs {{minCount}} recent sales in {{municipalityName}}, and there are fewer.',
+    tooFewSales: '{{municipalityName}} has fewer than the {{minCount}} recent sales that an estimate needs.',
     outsideDataRange: 'Almost no unit of this size or age has sold recently in {{municipalityName}}.',
   },
   sale: {
