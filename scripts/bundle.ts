@@ -35,6 +35,13 @@ function assertNoToolingSources(sourceMapPath: string): void {
   }
 }
 
+/** Each Metro process empties NativeWind's output file at start, so a concurrent one yields an unstyled bundle. */
+function assertHasStyles(bundlePath: string): void {
+  if (!readFileSync(bundlePath, 'utf8').includes('"flex-1":{')) {
+    throw new Error(`${bundlePath} contains no NativeWind styles. Stop other Metro processes and retry.`);
+  }
+}
+
 function compileBytecode(bundlePath: string, outputPath: string): void {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) throw new Error(`hermes-compiler has no binary for platform=${process.platform}.`);
@@ -48,6 +55,7 @@ function buildPlatform(platform: string): { bundleBytes: number; bytecodeBytes: 
   mkdirSync(directory, { recursive: true });
   buildBundle(platform, directory);
   assertNoToolingSources(`${directory}/index.js.map`);
+  assertHasStyles(`${directory}/index.js`);
   compileBytecode(`${directory}/index.js`, `${directory}/index.hbc`);
   return {
     bundleBytes: statSync(`${directory}/index.js`).size,

@@ -47,16 +47,19 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   return (
     <View className="flex-1 bg-scrim">
       <StatusBar barStyle="light-content" />
-      {/* The gallery keeps its own index and zoom, so it is remounted after a deletion. */}
-      <PhotoGallery
-        key={photos.length}
-        ref={galleryRef}
-        photos={photos}
-        initialIndex={index}
-        onIndexChange={setSelectedIndex}
-        onTap={() => setAreBarsVisible((areVisible) => !areVisible)}
-        onPullToClose={closeViewer}
-      />
+      {/* The photo must not change while its caption is being edited. */}
+      <View className="flex-1" style={{ pointerEvents: captionEditor.isOpen ? 'none' : 'auto' }}>
+        {/* The gallery keeps its own index and zoom, so it is remounted after a deletion. */}
+        <PhotoGallery
+          key={photos.length}
+          ref={galleryRef}
+          photos={photos}
+          initialIndex={index}
+          onIndexChange={setSelectedIndex}
+          onTap={() => setAreBarsVisible((areVisible) => !areVisible)}
+          onPullToClose={closeViewer}
+        />
+      </View>
       {captionEditor.isOpen && <CaptionEditor photo={photo} onClose={captionEditor.close} />}
       {areBarsVisible && (
         <ViewerTopBar

@@ -13,7 +13,6 @@ import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { TextField } from '../ui/TextField';
 
-/** Covers the viewer, so that the photo cannot change while its caption is being edited. */
 export function CaptionEditor({ photo, onClose }: { photo: Photo; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { setPhotoCaption } = useActions();

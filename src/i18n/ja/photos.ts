@@ -15,7 +15,7 @@ export const photos: typeof english = {
   camera: { title: '写真を撮る', subtitle: 'このアプリ内にのみ保存されます' },
   library: { title: 'ライブラリから選ぶ', subtitle: '一度に{{maxCount}}枚まで' },
   permissionDenied: {
-    message: 'カメラの使用が許可されていません',
+    message: 'カメラの許可がオフです',
     detail: '撮影するには、端末の設定でカメラを許可してください。ライブラリの写真はこのまま追加できます。',
   },
   cameraUnavailable: {
