@@ -140,7 +140,7 @@ describe('the surroundings', () => {
     ministry.failsNeighbourTiles = true;
     await pressButton(/^Flood,/);
     expect(screen.getByText(/could not be loaded and is shown as unknown/)).toBeOnTheScreen();
-    expect(screen.queryByText(/No mapped zone within 300 m/)).toBeNull();
+    expect(screen.queryByText(/None mapped within 300 m/)).toBeNull();
   });
 
   it('completes the map after Try again', async () => {
@@ -149,7 +149,7 @@ describe('the surroundings', () => {
     await pressButton(/^Flood,/);
     ministry.failsNeighbourTiles = false;
     await pressButton('Try again');
-    expect(screen.getByText('No mapped zone within 300 m')).toBeOnTheScreen();
+    expect(screen.getByText('None mapped within 300 m')).toBeOnTheScreen();
   });
 
   it('opens the official map at the point', async () => {

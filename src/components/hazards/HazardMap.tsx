@@ -16,6 +16,23 @@ export const RING_INTERVAL_M = 100;
 const RING_RADII_M = range(RING_INTERVAL_M, NEARBY_RADIUS_M + 1, RING_INTERVAL_M);
 const CENTRE = { cx: GRID_SIZE / 2, cy: GRID_SIZE / 2 };
 
+/** Dark dashes on a light line, to be visible on every level's colour. */
+function DistanceRing({ radiusM, strokeWidth }: { radiusM: number; strokeWidth: number }): ReactElement {
+  const colors = useColors();
+  const ring = { ...CENTRE, r: radiusM / CELL_SIZE_M, fill: 'none', strokeWidth };
+  return (
+    <>
+      <Circle {...ring} stroke={colors.onPanel} strokeOpacity={0.45} />
+      <Circle
+        {...ring}
+        stroke={colors.panelStart}
+        strokeOpacity={0.7}
+        strokeDasharray={[2 * strokeWidth, 3 * strokeWidth]}
+      />
+    </>
+  );
+}
+
 interface HazardMapProps {
   hazard: HazardKind;
   grid: HazardGrid;
@@ -39,16 +56,7 @@ export const HazardMap = memo(function HazardMap({ hazard, grid, size }: HazardM
           <Path key={level} d={createLevelPath(grid, level)} fill={colors[`hazard${level}`]} />
         ))}
         {RING_RADII_M.map((radiusM) => (
-          <Circle
-            key={radiusM}
-            {...CENTRE}
-            r={radiusM / CELL_SIZE_M}
-            fill="none"
-            stroke={colors.heading}
-            strokeOpacity={0.6}
-            strokeWidth={cellsPerPoint}
-            strokeDasharray={[2 * cellsPerPoint, 3 * cellsPerPoint]}
-          />
+          <DistanceRing key={radiusM} radiusM={radiusM} strokeWidth={cellsPerPoint} />
         ))}
         <Circle
           {...CENTRE}

@@ -32,7 +32,7 @@ it.each([
   ['flood', 3, false, 'Up to 3–5 m within 300 m (partly unchecked)'],
   ['tsunami', 4, true, '5 m or more within 300 m'],
   ['landslide', 2, true, 'Warning zone within 300 m'],
-  ['landslide', 0, true, 'No mapped zone within 300 m'],
+  ['landslide', 0, true, 'None mapped within 300 m'],
   ['flood', null, false, null],
 ])('describes %s level %p nearby when isComplete is %p', (hazard, worstLevel, isComplete, expected) => {
   expect(describeNearby(hazard, { worstLevel, isComplete }, t)).toBe(expected);

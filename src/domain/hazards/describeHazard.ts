@@ -32,7 +32,7 @@ export function describeHazardZone({ level, zone }: HazardValues, t: TFunction):
       return zone.isDesignated ? zoneName : t('hazards.zones.awaitingDesignation', { zone: zoneName });
     }
     case 'liquefaction':
-      return level === null ? t('common.unknown') : t(`hazards.liquefaction.${level}`);
+      return level === null ? t('common.unknown') : t(`hazards.liquefaction.level${level}`);
     default:
       return t(`hazards.zones.${zone.kind}`);
   }
@@ -48,7 +48,7 @@ export function describeHazardTag({ hazard, level, zone }: HazardValues, t: TFun
 
 /** What a level of the grid stands for, in the legend. */
 export function describeLevel(hazard: HazardKind, level: HazardLevel, t: TFunction): string {
-  if (hazard === 'liquefaction') return t(`hazards.liquefaction.${level}`);
+  if (hazard === 'liquefaction') return t(`hazards.liquefaction.level${level}`);
   if (level === 0) return t('hazards.map.outside');
   if (hazard === 'landslide') return describeLandslideZone(level === 4, t);
   return describeDepthRange(DEPTH_BANDS_BY_LEVEL[level], t);

@@ -23,11 +23,11 @@ export const hazards = {
     awaitingDesignation: '{{zone}}, awaiting designation',
   },
   liquefaction: {
-    0: 'Unlikely',
-    1: 'Somewhat unlikely',
-    2: 'Somewhat likely',
-    3: 'Likely',
-    4: 'Very likely',
+    level0: 'Unlikely',
+    level1: 'Somewhat unlikely',
+    level2: 'Somewhat likely',
+    level3: 'Likely',
+    level4: 'Very likely',
   },
   tags: {
     depth: '{{name}} {{depth}}',
@@ -74,7 +74,7 @@ export const hazards = {
     deepWater: '{{depth}} within {{radiusM}} m',
     landslide: '{{zone}} within {{radiusM}} m',
     liquefaction: 'Up to level {{level}} within {{radiusM}} m',
-    outside: 'No mapped zone within {{radiusM}} m',
+    outside: 'None mapped within {{radiusM}} m',
     incomplete: '{{text}} (partly unchecked)',
   },
   map: {

@@ -25,11 +25,11 @@ export const hazards: typeof english = {
     awaitingDesignation: '{{zone}}（指定前）',
   },
   liquefaction: {
-    0: '液状化しにくい',
-    1: 'やや液状化しにくい',
-    2: 'やや液状化しやすい',
-    3: '液状化しやすい',
-    4: '非常に液状化しやすい',
+    level0: '液状化しにくい',
+    level1: 'やや液状化しにくい',
+    level2: 'やや液状化しやすい',
+    level3: '液状化しやすい',
+    level4: '非常に液状化しやすい',
   },
   tags: {
     depth: '{{name}} {{depth}}',
@@ -91,7 +91,7 @@ export const hazards: typeof english = {
   point: {
     listingPin: '掲載ページの地図の位置で確認',
     userCoordinates: '入力した座標の位置で確認',
-    approximate: '{{town}}の代表地点で確認（建物とのずれは通常{{distanceM}}m以内）',
+    approximate: '{{town}}の代表地点で確認（誤差は通常{{distanceM}}m以内）',
     correct: '正確な位置を指定',
   },
 };
