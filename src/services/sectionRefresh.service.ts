@@ -1,6 +1,6 @@
-import { isEqual } from 'es-toolkit';
+import { identity, isEqual } from 'es-toolkit';
 import { summarizeMarket } from '../domain/market/marketSummary';
-import { getSnapshotSalesYears } from '../domain/publicData/cacheKeys';
+import { getFetchedSalesYears } from '../domain/publicData/cacheKeys';
 import { findPropertyRecords } from '../domain/publicData/propertyRecords';
 import {
   getInputKey,
@@ -57,8 +57,13 @@ export function createSectionRefresh(
   const sales = createSalesService(services, notebook, gate);
   const pointData = createPointDataService(services, notebook, gate);
 
-  /** Does nothing if the property was deleted, or the section's inputs changed, since `requested`. */
-  function commitUpdate(requested: PublicData, sections: Section[], update: Update): Promise<void> {
+  /** Does nothing if the property was deleted, or the sections' inputs changed, since `requested`. */
+  function commitUpdate(
+    requested: PublicData,
+    sections: Section[],
+    update: Update,
+    updateOnFailure: Update = (current) => markSections(current, sections, 'error'),
+  ): Promise<void> {
     return notebook.runWrite(async (state) => {
       const current = state.publicData[requested.propertyId];
       if (!current) return;
@@ -71,8 +76,8 @@ export function createSectionRefresh(
         await notebook.commitRecords({ publicData: [{ ...updated, updatedAt }] });
       } catch {
         // The one state change without a write: otherwise the section would appear to load forever.
-        const failed = markSections(current, sections, 'error');
-        notebook.store.setState({ publicData: { ...state.publicData, [current.propertyId]: failed } });
+        const publicData = { ...state.publicData, [current.propertyId]: updateOnFailure(current) };
+        notebook.store.setState({ publicData });
       }
     });
   }
@@ -117,7 +122,7 @@ export function createSectionRefresh(
     async readSales(propertyId) {
       const records = findPropertyRecords(notebook.store.getState(), propertyId);
       if (!records?.property.municipalityCode) return null;
-      const years = getSnapshotSalesYears(records.publicData, clock.getNow());
+      const years = getFetchedSalesYears(records.publicData.market.fetchedAt, clock.getNow());
       return sales.readSales(records.property.municipalityCode, years);
     },
 
@@ -133,14 +138,16 @@ export function createSectionRefresh(
       const { entry } = await pointData.loadHazard(property, hazard, { now, isUsable });
       if (!entry) return null;
       const { value, fetchedAt } = await pointData.loadSurroundings(property, hazard, entry);
-      await commitUpdate(publicData, [hazard], (current) => {
+      const addSurroundings: Update = (current) => {
         if (!isCurrent(current, fetchedAt)) return current;
         const previous = current.hazards[hazard];
         const info = toHazardInfo(value, fetchedAt);
         // More tiles for the same reading do not settle a pending or failed Refresh.
         const state = previous.fetchedAt === fetchedAt ? previous.state : info.state;
         return replaceHazard(current, hazard, { ...info, state });
-      });
+      };
+      // The level at the point stays valid if its surroundings cannot be stored.
+      await commitUpdate(publicData, [hazard], addSurroundings, identity);
       return value.grid;
     },
   };

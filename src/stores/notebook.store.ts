@@ -1,6 +1,6 @@
 import { Mutex, noop } from 'es-toolkit';
 import { createStore } from 'zustand';
-import { listCacheKeys } from '../domain/publicData/cacheKeys';
+import { getUsedCacheKeys } from '../domain/publicData/cacheKeys';
 import { type CleanupServices, removeOrphanFiles } from '../services/photos.service';
 import type { Property } from '../types/property.types';
 import type { Services } from '../types/services.types';
@@ -29,13 +29,8 @@ export function createNotebook(services: CleanupServices & Pick<Services, 'clock
   }
 
   async function pruneCache(): Promise<void> {
-    const { properties, publicData } = store.getState();
-    const now = clock.getNow();
-    const usedKeys = Object.values(publicData).flatMap((results) => {
-      const property = properties[results.propertyId];
-      return property ? listCacheKeys(property, results, now) : [];
-    });
-    await propertyStore.cache.retainEntries(new Set(usedKeys)).catch(noop);
+    const usedKeys = getUsedCacheKeys(store.getState(), clock.getNow());
+    await propertyStore.cache.retainEntries(usedKeys).catch(noop);
   }
 
   async function load(): Promise<void> {

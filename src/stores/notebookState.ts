@@ -1,4 +1,4 @@
-import { groupBy, keyBy, mapValues, uniqBy } from 'es-toolkit';
+import { groupBy, keyBy, mapValues, union, uniqBy } from 'es-toolkit';
 import { reconcilePublicData } from '../domain/publicData/pendingPublicData';
 import { DEFAULT_SETTINGS, pruneCompareIds } from '../domain/records/settings';
 import { compareTimestamps } from '../domain/records/timestamps';
@@ -25,7 +25,8 @@ function compareNewestFirst(first: Note, second: Note): number {
 }
 
 function mergeEntries<Item>(map: Record<string, Item>, changes: Record<string, Item>): Record<string, Item> {
-  return Object.keys(changes).length === 0 ? map : { ...map, ...changes };
+  if (Object.keys(changes).length === 0) return map;
+  return Object.keys(map).length === 0 ? changes : { ...map, ...changes };
 }
 
 function mergeLists<Item extends Note | Photo>(
@@ -48,7 +49,7 @@ export function applyRecords(state: NotebookState, records: Partial<NotebookReco
 
   const incomingPublicData = keyBy(records.publicData ?? [], (publicData) => publicData.propertyId);
   const changedPublicData: NotebookState['publicData'] = {};
-  for (const id of Object.keys({ ...changedProperties, ...incomingPublicData })) {
+  for (const id of union(Object.keys(changedProperties), Object.keys(incomingPublicData))) {
     const property = properties[id];
     if (!property) continue;
     const publicData = reconcilePublicData(property, incomingPublicData[id] ?? state.publicData[id]);

@@ -184,6 +184,11 @@ describe('a full disk', () => {
     expect(phone.ministry.requests).toHaveLength(6);
   });
 
+  it('keeps a hazard level whose surroundings cannot be stored', async () => {
+    await app.completeHazardGrid(FIRST_ID, 'flood');
+    expect(app.getPublicData(FIRST_ID).hazards.flood).toMatchObject({ state: 'ok', level: 3 });
+  });
+
   it('shows a result when only its cache entry cannot be stored', async () => {
     failOperations('setMany', (key) => key.startsWith('cache:'));
     await app.updateProperty(FIRST_ID, { lat: 35.7 });

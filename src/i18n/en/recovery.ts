@@ -2,8 +2,7 @@ export const recovery = {
   loaded: 'Your notebook is loaded',
   loadFailed: {
     title: 'Can’t open your notebook',
-    message:
-      'The app has changed nothing. If trying again doesn’t help, free up storage and restart your phone.',
+    message: 'Nothing was changed. If this keeps happening, free up storage and restart your phone.',
     uninstallWarning: 'Don’t uninstall the app: that would erase your notes and photos.',
     stillFailing: 'Your notebook still can’t be opened.',
   },

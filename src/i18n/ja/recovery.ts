@@ -4,14 +4,13 @@ export const recovery: typeof english = {
   loaded: 'データを読み込みました',
   loadFailed: {
     title: 'データを開けません',
-    message:
-      '保存データには手を加えていません。繰り返し開けないときは、空き容量を増やして端末を再起動してください。',
-    uninstallWarning: 'アプリは削除しないでください。メモや写真も消えてしまいます。',
+    message: 'データは変更していません。続くときは、空き容量を増やして端末を再起動してください。',
+    uninstallWarning: 'アプリを削除するとメモや写真も消えます。削除しないでください。',
     stillFailing: 'まだデータを開けません。',
   },
   renderFailed: {
     title: '問題が発生しました',
-    message: '保存済みのデータは端末に残っています。繰り返し起きるときは、書き出して控えを保管してください。',
+    message: '保存したデータは残っています。続くときは、書き出して控えを保管してください。',
   },
   unreadable: {
     notice_one: '読み込めないデータが{{count}}件あります',
