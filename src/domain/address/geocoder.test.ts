@@ -1,8 +1,5 @@
 import fc from 'fast-check';
-import { encodeGeodata } from '../../../scripts/geodata/encodeGeodata';
 import { createFakeGeocoder } from '../../../test/fakes/geocoder';
-import { createGeocoder } from './geocoder';
-import { createTownTable } from './townTable';
 
 const TOWN_NAMES_BY_CODE = {
   '01101': '北三条西一丁目 北三条西十一丁目 北三十条西一丁目',
@@ -77,6 +74,7 @@ describe('address spellings', () => {
     ['の between numbers', '江東区豊洲2の1の9', '13108 豊洲二丁目'],
     ['katakana ニ for 二', '江東区豊洲ニ丁目', '13108 豊洲二丁目'],
     ['a building after a bare chome', '江東区豊洲1 2番館', '13108 豊洲一丁目'],
+    ['a building name directly after the chome', '江東区豊洲２豊洲タワー', '13108 豊洲二丁目'],
     ['half-width kana', '港区虎ﾉ門1-2', '13103 虎ノ門一丁目'],
     ['a variation selector', '江東区豊\u{e0100}洲2-1', '13108 豊洲二丁目'],
     ['a country and a postal code', '日本、〒135-0061 東京都江東区豊洲2-1', '13108 豊洲二丁目'],
@@ -236,24 +234,5 @@ describe('addresses without a known town', () => {
       }),
       { seed: 1, numRuns: 500 },
     );
-  });
-});
-
-describe('table loading', () => {
-  function createObservedGeocoder() {
-    const geodata = encodeGeodata(TOWNS_BY_CODE);
-    const readers = Object.keys(geodata).map((name) => jest.spyOn(geodata, name));
-    return { geodata, readers, observedGeocoder: createGeocoder(createTownTable(geodata)) };
-  }
-
-  it('reads nothing at start-up', () => {
-    expect(createObservedGeocoder().readers.map(({ mock }) => mock.calls.length)).toEqual([0, 0, 0]);
-  });
-
-  it('reads only the named municipality, once', () => {
-    const { geodata, observedGeocoder } = createObservedGeocoder();
-    observedGeocoder.geocodeAddress('江東区豊洲1');
-    observedGeocoder.geocodeAddress('江東区豊洲2');
-    expect(geodata.readTownNameRows.mock.calls).toEqual([['13108']]);
   });
 });

@@ -7,6 +7,7 @@ const KYOTO_DIRECTIONS = /^.*(?:[上下]ケ?[るル]|[東西南北]入[るルり
 const KYOTO_STREET = /^.*?通/;
 const MAX_STREET_LENGTH = 12;
 const LOT_NUMBER = /^(?:\d+(?:$|[-番])|\d{3}|$)/;
+const NUMBER_BEFORE_NAME = /^\d+(?=[^\d番号階条線丁-])/;
 /** The end of the address, a block or lot number, or other text that cannot continue a name. */
 const NAME_BOUNDARY = /^(?:$|[^\u3005\u3041-\u30ff\u4e00-\u9fff]|[百千]\d)/;
 
@@ -69,6 +70,12 @@ function matchStart(townIndex: TownIndex, text: string): Occurrence[] {
   if (exactMatches.some(({ quality }) => quality === QUALITY.exact)) return exactMatches;
 
   const exactLength = exactMatches[0]?.length ?? 0;
+  // A town that is wholly divided into chome has no 小字, so a name after the number is a building's.
+  const chomeNumber = NUMBER_BEFORE_NAME.exec(text.slice(exactLength))?.[0];
+  if (chomeNumber && exactMatches.some(({ quality }) => quality === QUALITY.unknownChome)) {
+    return matchStart(townIndex, text.slice(0, exactLength) + chomeNumber);
+  }
+
   const looseMatches = findLooseOccurrences(entries, text).filter(({ length }) => length > exactLength);
   return looseMatches.length > 0 ? keepBest(looseMatches, ({ length }) => length) : exactMatches;
 }
