@@ -37,7 +37,7 @@ export function CaptionEditor({ photo, onClose }: { photo: Photo; onClose: () =>
             error={draft.error}
             multiline
             autoFocus
-            inputClassName="max-h-24"
+            inputClassName="max-h-24 min-h-[50px]"
             onChangeText={draft.setText}
           />
           <View className="flex-row items-center gap-2 py-3">

@@ -13,7 +13,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'classN
   trailing?: ReactNode;
   /** The bold figure of a price input. */
   isLarge?: boolean;
-  /** Layout classes of the input itself, such as the minimum height of a multiline field. */
+  /** Height classes of a multiline input. They replace the default minimum height. */
   inputClassName?: string;
 }
 
@@ -31,16 +31,14 @@ export function TextField({
   suffix,
   trailing,
   isLarge = false,
-  inputClassName = '',
+  inputClassName = isLarge ? 'min-h-[60px]' : 'min-h-[50px]',
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const fontClass = isLarge
-    ? 'min-h-[60px] font-app-bold text-[26px]'
-    : 'min-h-[50px] font-app-regular text-[16px]';
+  const fontClass = isLarge ? 'font-app-bold text-[26px]' : 'font-app-regular text-[16px]';
   return (
     <Field label={label} badge={badge} hint={hint} error={error} className={className}>
       <View

@@ -1,3 +1,5 @@
+const TOAST_DURATION_MS = 3_000;
+
 async function openNewNote({ openDetail, pressButton, t }) {
   await openDetail();
   await pressButton(t('notes.new'));
@@ -24,16 +26,16 @@ export const states = [
   },
   {
     name: 'section-long',
-    scenario: 'edge-cases',
+    scenario: 'populated',
     steps: async (preview) => {
-      const { openDetail, pressButton, fillField, findText, t } = preview;
+      const { openDetail, pressButton, fillField, page, t } = preview;
       await openDetail();
-      for (const text of ['駐輪場は空きあり。', 'Ask about the pet rules.\nAsk about parking.']) {
+      for (const text of ['日当たり良好。'.repeat(285), 'Ask about the pet rules.\nAsk about parking.']) {
         await pressButton(t('notes.new'));
         await fillField(t('notes.label'), text);
         await pressButton(t('common.save'));
       }
-      await findText(t('notes.saved')).waitFor({ state: 'hidden' });
+      await page.waitForTimeout(TOAST_DURATION_MS);
     },
     scrollTo,
   },

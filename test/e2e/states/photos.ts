@@ -1,3 +1,4 @@
+const TOAST_DURATION_MS = 3_000;
 const LONG_CAPTION = '南東の角部屋で、午前中はリビングの奥まで日が入る。'.repeat(8);
 
 function openProperty({ openDetail }) {
@@ -44,7 +45,7 @@ export const states = [
     name: 'grid-empty',
     scenario: 'populated',
     steps: async (preview) => {
-      const { pressButton, findText, t } = preview;
+      const { pressButton, findText, page, t } = preview;
       await openGrid(preview);
       await pressButton(t('photos.label', { number: 5 }));
       for (let total = 5; total > 0; total--) {
@@ -52,7 +53,7 @@ export const states = [
         await pressButton(t('photos.delete.open'));
         await pressButton(t('common.delete'));
       }
-      await findText(t('photos.deleted')).waitFor({ state: 'hidden' });
+      await page.waitForTimeout(TOAST_DURATION_MS);
     },
   },
   { name: 'viewer', scenario: 'populated', steps: openViewer },
