@@ -2,8 +2,9 @@ import { flattenObject, mapValues } from 'es-toolkit';
 import { en } from './en';
 import { ja } from './ja';
 
+/** An English singular may spell out its count. */
 function listPlaceholders(strings) {
-  return mapValues(flattenObject(strings), (text) => [...new Set(text.match(/{{\w+}}/g))].sort());
+  return mapValues(flattenObject(strings), (text) => [...new Set(text.match(/{{(?!count})\w+}}/g))].sort());
 }
 
 it('uses the same placeholders in both languages', () => {

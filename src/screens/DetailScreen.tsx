@@ -9,9 +9,9 @@ import { useAssessment } from '../hooks/useAssessment';
 import { useRefreshProperty } from '../hooks/useRefreshProperty';
 import type { ScreenProps } from '../types/navigation.types';
 
-const COVER_HEIGHT = 200;
+const COVER_HEIGHT = 216;
 /** The offset at which the summary card reaches the top bar. */
-const SOLID_BAR_OFFSET = 112;
+const SOLID_BAR_OFFSET = 128;
 
 export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement | null {
   const { propertyId } = route.params;
@@ -43,7 +43,7 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement | n
         }
       >
         <View style={{ height: COVER_HEIGHT + top }}>
-          <PropertyCover property={assessment.property} className="flex-1" />
+          <PropertyCover property={assessment.property} className="flex-1" framing="header" />
         </View>
         <DetailSections assessment={assessment} />
       </ScrollView>

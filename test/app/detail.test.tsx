@@ -94,6 +94,12 @@ describe('actions', () => {
     expect((await loadRecords(services)).settings.compareIds).toEqual([PROPERTY_IDS[0]]);
   });
 
+  it('removes the property from Compare', async () => {
+    const { services } = await renderDetail({ settings: { compareIds: [PROPERTY_IDS[0]] } });
+    await chooseMenuAction('Remove from Compare');
+    expect((await loadRecords(services)).settings.compareIds).toEqual([]);
+  });
+
   it('refuses a fifth property in Compare', async () => {
     await renderApp({ properties: PROPERTIES, settings: { compareIds: PROPERTY_IDS.slice(0, 4) } });
     await openDetail('Unit 5');

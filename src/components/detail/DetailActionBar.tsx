@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useActions, useNotebook } from '../../hooks/useAppContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useToggleCompare } from '../../hooks/useToggleCompare';
-import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import type { Property } from '../../types/property.types';
 import { AddPhotoSheet } from '../photos/AddPhotoSheet';
 import { ActionBar } from '../ui/ActionBar';
@@ -19,7 +18,8 @@ function MainAction({ property }: { property: Property }): ReactElement {
   const runAction = useRunAction();
   const toggleCompare = useToggleCompare();
   const isCompared = useNotebook((state) => state.settings.compareIds.includes(property.id));
-  const hasRoomForIcon = useWindowDimensions().width >= NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
+  const navigation = useRootNavigation();
 
   if (property.status === 'archived') {
     return (
@@ -34,11 +34,13 @@ function MainAction({ property }: { property: Property }): ReactElement {
   const icon = isCompared ? 'check' : 'compare-horizontal';
   return (
     <Button
-      label={t(isCompared ? 'detail.compare.added' : 'detail.compare.add')}
-      icon={hasRoomForIcon ? icon : undefined}
+      label={t(isCompared ? 'detail.compare.open' : 'detail.compare.add')}
+      icon={isNarrow ? undefined : icon}
       variant={isCompared ? 'outline' : 'primary'}
       className="flex-1"
-      onPress={() => toggleCompare(property.id)}
+      onPress={() =>
+        isCompared ? navigation.popTo('Tabs', { screen: 'Compare' }) : toggleCompare(property.id)
+      }
     />
   );
 }

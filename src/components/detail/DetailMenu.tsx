@@ -1,11 +1,12 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActions, useServices } from '../../hooks/useAppContext';
+import { useActions, useNotebook, useServices } from '../../hooks/useAppContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRefreshProperty } from '../../hooks/useRefreshProperty';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useToggleCompare } from '../../hooks/useToggleCompare';
 import type { Property } from '../../types/property.types';
 import { showToast } from '../../utils/showToast';
 import { ConfirmDialog } from '../ui/Dialog';
@@ -25,6 +26,8 @@ export function DetailMenu({ property, isOpen, onClose, onShare }: DetailMenuPro
   const { updateProperty, deleteProperty } = useActions();
   const runAction = useRunAction();
   const refreshProperty = useRefreshProperty(property.id);
+  const toggleCompare = useToggleCompare();
+  const isCompared = useNotebook((state) => state.settings.compareIds.includes(property.id));
   const deleteDialog = useDisclosure();
   const { id, name, status, listingUrl } = property;
 
@@ -46,6 +49,11 @@ export function DetailMenu({ property, isOpen, onClose, onShare }: DetailMenuPro
       icon: 'open-in-new',
       title: t('detail.menu.openListing'),
       onPress: () => void runAction(() => links.openUrl(listingUrl)),
+    },
+    isCompared && {
+      icon: 'playlist-remove',
+      title: t('detail.compare.remove'),
+      onPress: () => toggleCompare(id),
     },
     status !== 'archived' && {
       icon: 'archive-outline',

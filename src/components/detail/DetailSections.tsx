@@ -27,7 +27,7 @@ export const DetailSections = memo(function DetailSections({
   const { t } = useTranslation();
   const propertyId = assessment.property.id;
   return (
-    <View className="-mt-6 gap-4 px-5 pb-6">
+    <View className="-mt-6 gap-5 px-5 pb-6">
       <SummaryCard assessment={assessment} />
       <OfflineBanner />
       <ApiKeyCard propertyId={propertyId} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatArea } from '../../i18n/formatNumber';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import type { Assessment } from '../../types/score.types';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -17,9 +18,10 @@ interface FactProps {
 
 function Fact({ icon, label, value }: FactProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <View accessible className="w-1/2 flex-row items-center gap-2 pr-1">
-      <IconTile icon={icon} />
+      {!isNarrow && <IconTile icon={icon} />}
       <View className="flex-1">
         <Text variant="caption" tone="muted" numberOfLines={2}>
           {label}

@@ -4,20 +4,32 @@ import { Pressable, View } from 'react-native';
 import { calculateTsuboPriceYen } from '../../domain/property/measures';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import type { Assessment } from '../../types/score.types';
 import { OverallScore } from '../property/OverallScore';
 import { StatusTag } from '../property/StatusTag';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Text, type TextVariant } from '../ui/Text';
 import { KeyFacts } from './KeyFacts';
 import { StatusSheet } from './StatusSheet';
+
+const LONG_PRICE_LENGTH = 12;
+const LONG_NAME_LENGTH = 28;
+
+/** The largest size at which the price fits beside the score ring. */
+function getPriceVariant(priceText: string, isNarrow: boolean): TextVariant {
+  if (!isNarrow) return 'display';
+  return priceText.length < LONG_PRICE_LENGTH ? 'screenTitle' : 'figure';
+}
 
 export function SummaryCard({ assessment }: { assessment: Assessment }): ReactElement {
   const { t } = useTranslation();
   const { formatPrice, formatUnitPrice, formatTsuboPrice } = useFormatter();
   const statusSheet = useDisclosure();
+  const isNarrow = useIsNarrow();
   const { property, unitPriceYen } = assessment;
+  const priceText = formatPrice(property.askingPriceYen);
   return (
     <Card>
       <View className="flex-row items-start gap-2">
@@ -31,12 +43,12 @@ export function SummaryCard({ assessment }: { assessment: Assessment }): ReactEl
             <StatusTag status={property.status} icon="chevron-down" />
           </Pressable>
           <Text
-            variant={property.askingPriceYen < 100_000_000 ? 'display' : 'figure'}
+            variant={getPriceVariant(priceText, isNarrow)}
             isBold={false}
             tone="heading"
             maxFontSizeMultiplier={1}
           >
-            {formatPrice(property.askingPriceYen)}
+            {priceText}
           </Text>
           <View className="flex-row flex-wrap gap-x-2.5">
             <Text variant="caption" tone="muted">
@@ -49,7 +61,12 @@ export function SummaryCard({ assessment }: { assessment: Assessment }): ReactEl
         </View>
         <OverallScore assessment={assessment} size="large" />
       </View>
-      <Text variant="section" role="heading" selectable className="mt-2">
+      <Text
+        variant={property.name.length < LONG_NAME_LENGTH ? 'section' : 'cardTitle'}
+        role="heading"
+        selectable
+        className="mb-0.5 mt-2"
+      >
         {property.name}
       </Text>
       {property.address !== '' && (

@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatArea } from '../../i18n/formatNumber';
-import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import type { Assessment } from '../../types/score.types';
 import { PriceChangeTag } from '../priceHistory/PriceChangeTag';
 import { OverallScore } from '../property/OverallScore';
@@ -27,7 +27,7 @@ export const PropertyCard = memo(function PropertyCard({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { formatPrice, formatUnitPrice, formatAge } = useFormatter();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   const { property, ageYears, unitPriceYen } = assessment;
   const { walkMinutes } = property;
   const previousPriceYen = property.priceHistory.at(-2)?.priceYen;

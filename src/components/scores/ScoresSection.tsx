@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { areHazardsPartial } from '../../domain/scores/coverage';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { SCORE_AXES, type Assessment, type ScoreAxis } from '../../types/score.types';
 import { RadarChart } from '../charts/RadarChart';
 import { AXIS_ICONS } from '../property/axisIcons';
@@ -62,7 +62,7 @@ function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessme
 export function ScoresSection({ assessment }: { assessment: Assessment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   const { scores, property } = assessment;
   return (
     <Section

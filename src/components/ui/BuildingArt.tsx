@@ -14,12 +14,18 @@ const GROUND_Y = 100;
 const WINDOW_XS = [33, 42, 51, 60];
 const WINDOW_WIDTH = 7;
 const SKYLINE_PATH =
-  'M-52 100V70h20v30zM-26 100V52h18v48zM-3 100V66h19v34zM11 100V54h14v46zM76 100V61h15v39zM88 100V73h19v27zM112 100V56h17v44zM133 100V76h20v24z';
+  'M-96 76h22v50h-22zM-68 60h17v66h-17zM-47 72h18v54h-18zM-24 52h17v74h-17zM-3 66h14v60H-3zM11 54h14v72H11z' +
+  'M76 61h15v65H76zM91 73h16v53H91zM112 56h17v70h-17zM133 76h20v50h-20zM158 64h16v62h-16zM178 78h20v48h-20z';
+/** `header` leaves room above for the buttons and below for the overlapping card. */
+const VIEW_BOXES = { tile: '0 0 100 100', header: '0 -18 100 132' };
+
+export type ArtFraming = keyof typeof VIEW_BOXES;
 
 interface BuildingArtProps {
   /** The lit floor. None is lit when it is unknown or below ground. */
   floor: number | null;
   totalFloors: number | null;
+  framing?: ArtFraming;
 }
 
 function drawWindowRow(rowIndex: number, rowHeight: number): string {
@@ -30,7 +36,11 @@ function drawWindowRow(rowIndex: number, rowHeight: number): string {
 }
 
 /** The app's mark, a building at night with one floor lit. It fills its parent. */
-export const BuildingArt = memo(function BuildingArt({ floor, totalFloors }: BuildingArtProps): ReactElement {
+export const BuildingArt = memo(function BuildingArt({
+  floor,
+  totalFloors,
+  framing = 'tile',
+}: BuildingArtProps): ReactElement {
   const colors = useColors();
   const floorCount = totalFloors ?? Math.max(floor ?? 0, DEFAULT_FLOOR_COUNT);
   const rowCount = clamp(floorCount, 1, MAX_ROW_COUNT);
@@ -43,7 +53,7 @@ export const BuildingArt = memo(function BuildingArt({ floor, totalFloors }: Bui
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Gradient />
       <View style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMidYMax meet">
+        <Svg width="100%" height="100%" viewBox={VIEW_BOXES[framing]} preserveAspectRatio="xMidYMax meet">
           <Path d={SKYLINE_PATH} fill={colors.onPanel} opacity={0.09} />
           <Rect x={28} y={roofY} width={44} height={GROUND_Y} rx={1.5} fill={colors.panelDeep} />
           <G strokeWidth={rowHeight * 0.08} strokeLinejoin="round">

@@ -70,7 +70,7 @@ export function Sheet({
 
   const header = (
     <View className="flex-row items-center gap-2 pb-1 pl-5 pr-3">
-      <Text variant="section" role="heading" className="flex-1">
+      <Text variant="section" role="heading" numberOfLines={2} className="flex-1">
         {title}
       </Text>
       <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />

@@ -32,7 +32,7 @@ const HAZARD_TONES: Record<HazardLevel, Finding['tone']> = {
 };
 
 /** A leasehold's low price is no finding in its favour. */
-function getPriceTone(percent: number, { property }: Assessment): Finding['tone'] {
+export function getPriceTone(percent: number, { property }: Assessment): Finding['tone'] {
   const roundedPercent = Math.round(percent);
   if (roundedPercent >= FAR_ABOVE_PERCENT) return 'negative';
   if (roundedPercent > 0) return 'accent';

@@ -17,7 +17,7 @@ export const detail = {
     refresh: 'Refresh data',
     openListing: 'Open the listing',
     archive: 'Archive',
-    archiveHint: 'Hidden from the list and Compare. Nothing is deleted.',
+    archiveHint: 'Hides it from the list and Compare',
     archived: 'Moved to Archived',
     restore: 'Restore',
   },
@@ -29,7 +29,8 @@ export const detail = {
   },
   compare: {
     add: 'Add to compare',
-    added: 'In Compare',
+    open: 'See in Compare',
+    remove: 'Remove from Compare',
     full: 'You can compare up to {{maxCount}} properties. Remove one first.',
   },
   snapshot: {

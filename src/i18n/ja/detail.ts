@@ -19,7 +19,7 @@ export const detail: typeof english = {
     refresh: 'データを再取得',
     openListing: '掲載ページを開く',
     archive: 'アーカイブする',
-    archiveHint: '一覧と比較から外します。記録は残ります。',
+    archiveHint: '記録は残し、一覧と比較から外します',
     archived: 'アーカイブしました',
     restore: '一覧に戻す',
   },
@@ -31,7 +31,8 @@ export const detail: typeof english = {
   },
   compare: {
     add: '比較に追加',
-    added: '比較に追加済み',
+    open: '比較表を見る',
+    remove: '比較から外す',
     full: '比較できるのは{{maxCount}}件までです。先にどれかを外してください。',
   },
   snapshot: {
