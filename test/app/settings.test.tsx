@@ -199,7 +199,7 @@ describe('API key', () => {
 
     await submitKey('abc123');
 
-    expect(screen.getByRole('button', { name: 'Checking…' })).toBeBusy();
+    expect(screen.getByRole('button', { name: 'Checking' })).toBeBusy();
   });
 
   it.each([

@@ -1,7 +1,7 @@
 export const backup = {
   export: {
     title: 'Export all data',
-    preparing: 'Preparing your export…',
+    preparing: 'Preparing your export',
     neverExported: 'Not exported yet',
     lastExported: 'Last export: {{date}}',
     uninstallWarning:
@@ -24,8 +24,8 @@ export const backup = {
       'Choose a file that Sumikurabe exported. If the export has several parts, select them all. You see what changes before anything is imported.',
     choose: 'Choose files',
     chooseOthers: 'Choose other files',
-    validating: 'Checking…',
-    merging: 'Importing…',
+    validating: 'Checking',
+    merging: 'Importing',
     fileProgress: 'File {{fileNumber}} of {{fileCount}}. Keep the app open.',
     exportedAt: 'Exported {{date}}',
     fileCount_one: '1 file',

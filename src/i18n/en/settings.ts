@@ -59,7 +59,7 @@ export const settings = {
     hide: 'Hide the key',
     storage: 'Kept in this phone’s secure storage. It is sent only to the ministry and is never exported.',
     submit: 'Check and save',
-    checking: 'Checking…',
+    checking: 'Checking',
     saved: 'Key saved',
     errors: {
       empty: 'Paste the key from the ministry’s email.',
