@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { PropertyFormValues } from '../../domain/propertyForm/formValues';
 import { useAutoMark } from '../../hooks/useAutoMark';
 import { LAND_TENURES, PROPERTY_STATUSES, STRUCTURES } from '../../types/property.types';
-import { ChipGroup } from '../ui/ChipGroup';
+import { WrappedChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/Field';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
@@ -62,17 +61,15 @@ export function StatusField(): ReactElement {
   const label = t('edit.fields.status');
   return (
     <Field label={label}>
-      <View className="-mx-[18px]">
-        <ChipGroup
-          label={label}
-          options={PROPERTY_STATUSES.map((status) => ({
-            value: status,
-            label: t(`common.status.${status}`),
-          }))}
-          value={value}
-          onChange={onChange}
-        />
-      </View>
+      <WrappedChipGroup
+        label={label}
+        options={PROPERTY_STATUSES.map((status) => ({
+          value: status,
+          label: t(`common.status.${status}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
     </Field>
   );
 }

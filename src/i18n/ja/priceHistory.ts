@@ -32,6 +32,6 @@ export const priceHistory: typeof english = {
     endedMessage:
       '成約や売り止めのほか、別のURLで再掲載された可能性もあります。不動産会社にご確認ください。登録内容は変更していません。',
     archive: 'この物件をアーカイブ',
-    failedTitle: '掲載内容を確認できませんでした',
+    failedTitle: '確認できませんでした',
   },
 };
