@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { createPublicDataClient } from '../../src/api/mlit/publicDataClient';
 import { ENDPOINTS } from '../../src/api/mlit/endpoints';
 import { getTileAt } from '../../src/domain/hazards/tiles';
@@ -48,38 +48,41 @@ async function openHazards({ features = {}, failingEndpoints = [], property = {}
   return { ministry, services };
 }
 
-function getRow(name) {
-  return screen.getByRole('button', { name });
+/** The texts of a row's header, with its level as a screen reader states it. */
+function readRow(name) {
+  const row = within(screen.getByRole('button', { name }));
+  const texts = row.getAllByText(/[A-Za-z]/).map((element) => element.props.children);
+  return [...texts, ...row.queryAllByLabelText(/^Level/).map((element) => element.props['aria-label'])];
 }
 
 describe('the hazard rows', () => {
   it('acceptance check 9: flood level 3 shows in the flood row and reduces the disaster score to 76', async () => {
     await openHazards({ features: { flood: [buildZone('flood', 3)] } });
-    expect(getRow('Flood, 3–5 m, Level 3 of 4')).toBeOnTheScreen();
+    expect(readRow('Flood')).toEqual(['Flood', '3–5 m', 'Level 3 of 4']);
     expect(screen.getByLabelText('Disaster: 76')).toBeOnTheScreen();
   });
 
   it('shows an unpublished layer without a level and counts it as partial', async () => {
     await openHazards();
-    expect(getRow('Tsunami, Not published for this area')).toBeOnTheScreen();
+    expect(readRow('Tsunami')).toEqual(['Tsunami', 'No data', 'Not published for this area']);
     expect(screen.getByText('partial · 4 of 5')).toBeOnTheScreen();
   });
 
   it('shows no partial badge when all five are known', async () => {
     await openHazards({ property: { municipalityCode: '14104' } });
-    expect(getRow('Tsunami, Outside mapped zones, Level 0 of 4')).toBeOnTheScreen();
+    expect(readRow('Tsunami')).toEqual(['Tsunami', 'Outside mapped zones', 'Level 0 of 4']);
     expect(screen.queryByText(/^partial · \d of 5/)).toBeNull();
   });
 
   it('shows an unreadable depth as unknown, not as level 0', async () => {
     await openHazards({ features: { stormSurge: [buildZone('stormSurge', '浸水区域')] } });
-    expect(getRow('Storm surge, May be in a zone, level unknown')).toBeOnTheScreen();
+    expect(readRow('Storm surge')).toEqual(['Storm surge', 'Unknown', 'May be in a zone, level unknown']);
   });
 
   it('shows a failed hazard as unknown and keeps the others', async () => {
     await openHazards({ failingEndpoints: ['flood'] });
-    expect(getRow('Flood, Couldn’t fetch')).toBeOnTheScreen();
-    expect(getRow('Landslide, Outside mapped zones, Level 0 of 4')).toBeOnTheScreen();
+    expect(readRow('Flood')).toEqual(['Flood', 'Unknown', 'Couldn’t fetch']);
+    expect(readRow('Landslide')).toEqual(['Landslide', 'Outside mapped zones', 'Level 0 of 4']);
     expect(screen.getByText('partial · 3 of 5')).toBeOnTheScreen();
   });
 
@@ -90,7 +93,7 @@ describe('the hazard rows', () => {
     });
     ministry.failingEndpoints = [];
     await pressButton('Refresh');
-    expect(getRow('Flood, 0.5–3 m, Level 2 of 4')).toBeOnTheScreen();
+    expect(readRow('Flood')).toEqual(['Flood', '0.5–3 m', 'Level 2 of 4']);
   });
 
   it('keeps an expired level, marked as out of date, when its refresh fails', async () => {
@@ -100,7 +103,7 @@ describe('the hazard rows', () => {
     clock.setNow('2026-09-20T03:00:00.000Z');
     await act(async () => services.appLifecycle.enterForeground());
     await settleApp();
-    expect(getRow('Flood, 0.5–3 m · out of date, Level 2 of 4')).toBeOnTheScreen();
+    expect(readRow('Flood')).toEqual(['Flood', '0.5–3 m · out of date', 'Level 2 of 4']);
     expect(screen.getByText('Out of date: fetched 15 Aug 2026')).toBeOnTheScreen();
   });
 });
@@ -111,20 +114,20 @@ describe('the surroundings', () => {
   it('requests no neighbouring tile for a map pin until a row is expanded', async () => {
     const { ministry } = await openHazards({ features });
     expect(ministry.neighbourRequestCount).toBe(0);
-    await pressButton(/^Flood,/);
+    await pressButton('Flood');
     expect(ministry.neighbourRequestCount).toBe(1);
   });
 
   it('shows the map and the worst level of the neighbouring tile in an expanded row', async () => {
     await openHazards({ features });
-    await pressButton(/^Flood,/);
+    await pressButton('Flood');
     expect(screen.getByRole('img', { name: 'Flood levels around the point, north up' })).toBeOnTheScreen();
     expect(screen.getByText('Up to 3–5 m within 300 m')).toBeOnTheScreen();
   });
 
   it("explains the depth against the unit's floor", async () => {
     await openHazards({ features, property: { floor: 1 } });
-    await pressButton(/^Flood,/);
+    await pressButton('Flood');
     expect(
       screen.getByText('Water may reach 1F. Your unit is on 1F, so it could be flooded.'),
     ).toBeOnTheScreen();
@@ -132,13 +135,13 @@ describe('the surroundings', () => {
 
   it('warns in the collapsed row when a town point has a higher level nearby', async () => {
     await openHazards({ features, property: { locationPrecision: 'town' } });
-    expect(getRow('Flood, 0.5–3 m, Level 2 of 4, Up to 3–5 m within 300 m')).toBeCollapsed();
+    expect(readRow('Flood')).toEqual(['Flood', '0.5–3 m', 'Up to 3–5 m within 300 m', 'Level 2 of 4']);
   });
 
   it('does not report an absence of zones when a neighbouring tile failed', async () => {
     const { ministry } = await openHazards();
     ministry.failsNeighbourTiles = true;
-    await pressButton(/^Flood,/);
+    await pressButton('Flood');
     expect(screen.getByText(/could not be loaded and is shown as unknown/)).toBeOnTheScreen();
     expect(screen.queryByText(/None mapped within 300 m/)).toBeNull();
   });
@@ -146,7 +149,7 @@ describe('the surroundings', () => {
   it('completes the map after Try again', async () => {
     const { ministry } = await openHazards();
     ministry.failsNeighbourTiles = true;
-    await pressButton(/^Flood,/);
+    await pressButton('Flood');
     ministry.failsNeighbourTiles = false;
     await pressButton('Try again');
     expect(screen.getByText('None mapped within 300 m')).toBeOnTheScreen();
@@ -154,7 +157,7 @@ describe('the surroundings', () => {
 
   it('opens the official map at the point', async () => {
     const { services } = await openHazards();
-    await pressButton(/^Tsunami,/);
+    await pressButton('Tsunami');
     await pressByRole('link', 'Official map');
     expect(services.links.openUrl).toHaveBeenCalledWith(
       'https://disaportal.gsi.go.jp/maps/index.html?ll=35.673000,139.806000&z=16',
@@ -207,12 +210,12 @@ describe('both sections', () => {
     const publicDataClient = { ...createFakePublicDataClient(), fetchHazard: stall, fetchZoning: stall };
     await openHazards({ publicDataClient });
     expect(screen.getAllByRole('progressbar', { name: 'Fetching public data…' })).toHaveLength(2);
-    expect(screen.queryByRole('button', { name: /^Flood,/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Flood' })).toBeNull();
   });
 
   it('show no level while offline', async () => {
     await openHazards({ connectivity: createFakeConnectivity(false) });
     expect(screen.getAllByText('This will be fetched when you are back online.')).toHaveLength(3);
-    expect(screen.queryByRole('button', { name: /^Flood,/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Flood' })).toBeNull();
   });
 });

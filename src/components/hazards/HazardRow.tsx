@@ -43,10 +43,8 @@ function hasMap({ zone, nearby }: HazardInfo): boolean {
 export function HazardRow({ property, info }: HazardProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { hazard, level, nearby } = info;
-  const name = t(`hazards.names.${hazard}`);
+  const { hazard, nearby } = info;
   const resultText = useResultText(info);
-  const levelText = level === null ? null : t('hazards.level', { level });
   const warning =
     nearby && isWorseNearby(info, property.locationPrecision) ? describeNearby(hazard, nearby, t) : null;
   const Details = hasMap(info) ? HazardSurroundings : HazardMeaning;
@@ -56,7 +54,6 @@ export function HazardRow({ property, info }: HazardProps): ReactElement {
       <Pressable
         role="button"
         aria-expanded={isExpanded}
-        aria-label={[name, resultText, levelText, warning].filter(Boolean).join(t('compare.listSeparator'))}
         onPress={() => setIsExpanded(!isExpanded)}
         className="py-3 active:opacity-60"
       >
@@ -65,7 +62,7 @@ export function HazardRow({ property, info }: HazardProps): ReactElement {
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center gap-x-2">
               <Text variant="bodyLarge" isBold>
-                {name}
+                {t(`hazards.names.${hazard}`)}
               </Text>
               <View className="-mr-1 ml-auto flex-row items-center gap-1">
                 <LevelIndicator info={info} />

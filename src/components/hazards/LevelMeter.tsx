@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -7,12 +8,12 @@ import { Text } from '../ui/Text';
 
 const SEGMENT_LEVELS = HAZARD_LEVELS.slice(1);
 
-/** The row that holds it states the level for screen readers. */
 export function LevelMeter({ level }: { level: HazardLevel }): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
-    <View className="flex-row items-center gap-2">
+    <View role="img" aria-label={t('hazards.level', { level })} className="flex-row items-center gap-2">
       <View className="flex-row gap-[3px]">
         {SEGMENT_LEVELS.map((segmentLevel) => (
           <View

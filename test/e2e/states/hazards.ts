@@ -10,7 +10,7 @@ function createState(
     async steps({ openDetail, pressButton, t }) {
       await openDetail(propertyName);
       for (const hazard of expandedHazards) {
-        await pressButton(new RegExp(`^${t(`hazards.names.${hazard}`)}${t('compare.listSeparator')}`));
+        await pressButton(new RegExp(`^${t(`hazards.names.${hazard}`)} `));
       }
     },
     scrollTo: ({ findByRole, t }) => findByRole('heading', t(`${section}.title`)),
