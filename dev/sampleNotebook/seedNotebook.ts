@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { resolveLocation } from '../../src/domain/address/resolveLocation';
 import { createStores } from '../../src/stores/createStores';
+import { FACT_FIELDS } from '../../src/types/property.types';
 import type { Services } from '../../src/types/services.types';
 import type { Stores } from '../../src/types/stores.types';
 import { createId } from '../../src/utils/createId';
@@ -52,8 +53,10 @@ export async function seedNotebook(
       selectedTown: null,
     });
     const propertyId = getSamplePropertyId(index);
+    const autoFields =
+      sample.listingUrl === null ? [] : FACT_FIELDS.filter((field) => sample[field] !== null);
     const askingPriceYen = earlierPriceYen ?? sample.askingPriceYen;
-    await actions.createProperty(propertyId, { ...sample, ...location, askingPriceYen, autoFields: [] });
+    await actions.createProperty(propertyId, { ...sample, ...location, askingPriceYen, autoFields });
     if (earlierPriceYen) await actions.updateProperty(propertyId, { askingPriceYen: sample.askingPriceYen });
   }
   await addViewingRecords(stores, notebookName === 'edgeCases');

@@ -48,16 +48,22 @@ function MainAction({ property }: { property: Property }): ReactElement {
 export function DetailActionBar({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isNarrow = useIsNarrow();
   const photoSheet = useDisclosure();
   return (
     <ActionBar>
       <IconButton
         icon="note-plus-outline"
-        isLarge
+        isLarge={!isNarrow}
         label={t('detail.addNote')}
         onPress={() => navigation.navigate('Note', { propertyId: property.id })}
       />
-      <IconButton icon="camera-outline" isLarge label={t('detail.addPhoto')} onPress={photoSheet.open} />
+      <IconButton
+        icon="camera-outline"
+        isLarge={!isNarrow}
+        label={t('detail.addPhoto')}
+        onPress={photoSheet.open}
+      />
       <MainAction property={property} />
       <AddPhotoSheet propertyId={property.id} isOpen={photoSheet.isOpen} onClose={photoSheet.close} />
     </ActionBar>
