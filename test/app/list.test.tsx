@@ -92,7 +92,7 @@ describe('a card', () => {
       recordedAt: '2026-07-01T00:00:00.000Z',
     };
     await renderApp({ properties: [{ ...KIBA, priceHistory: [earlierEntry, ...KIBA.priceHistory] }] });
-    expect(screen.getByText(/−¥2(,000,000|M)/)).toBeOnTheScreen();
+    expect(screen.getByText('−¥2M')).toBeOnTheScreen();
   });
 
   it('is the only one to render again after its property is edited', async () => {

@@ -49,7 +49,7 @@ describe('the price history', () => {
     await openProperty(REDUCED_PROPERTY);
 
     expect(screen.getByLabelText('Was ¥52,800,000')).toBeOnTheScreen();
-    expect(screen.getByText('−¥3,000,000')).toBeOnTheScreen();
+    expect(screen.getByText('−¥3M')).toBeOnTheScreen();
     expect(screen.getByText('Changed on 1 Aug 2026')).toBeOnTheScreen();
   });
 

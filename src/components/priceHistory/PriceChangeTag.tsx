@@ -4,13 +4,13 @@ import { formatSign } from '../../i18n/formatNumber';
 import { Tag } from '../ui/Tag';
 
 export function PriceChangeTag({ differenceYen }: { differenceYen: number }): ReactElement {
-  const { formatPrice } = useFormatter();
+  const { formatCompactPrice } = useFormatter();
   const isCut = differenceYen < 0;
   return (
     <Tag
       tone={isCut ? 'positive' : 'accent'}
       icon={isCut ? 'arrow-down' : 'arrow-up'}
-      label={`${formatSign(differenceYen)}${formatPrice(Math.abs(differenceYen))}`}
+      label={`${formatSign(differenceYen)}${formatCompactPrice(Math.abs(differenceYen))}`}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -35,9 +35,15 @@ export function Dialog({
         visible
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
-        style={{ padding: 24 }}
+        style={styles.wrapper}
+        contentContainerStyle={styles.surface}
       >
-        <View role="dialog" aria-modal aria-label={title} className="max-h-full rounded-panel bg-card">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="shrink rounded-panel border border-track bg-card"
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-6">
             <IconTile icon={icon} tone={tone} isRound />
             <Text variant="section" role="heading" className="mt-3">
@@ -86,3 +92,9 @@ export function ConfirmDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  wrapper: { padding: 24 },
+  // Paper draws its shadow with this radius.
+  surface: { maxHeight: '100%', borderRadius: 28 },
+});
