@@ -10,6 +10,21 @@ import type { TableLayout } from './tableLayout';
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
+/** Tells apart two units of one building, which share a name. */
+function FloorTag({ floor }: { floor: number }): ReactElement {
+  const formatter = useFormatter();
+  return (
+    <View
+      className="absolute left-1 top-1 rounded-full bg-panel-deep px-1.5"
+      style={{ pointerEvents: 'none' }}
+    >
+      <Text variant="tag" isBold tone="onPanel" maxFontSizeMultiplier={1}>
+        {formatter.formatFloor(floor)}
+      </Text>
+    </View>
+  );
+}
+
 interface ColumnHeadersProps {
   properties: Property[];
   layout: TableLayout;
@@ -17,39 +32,30 @@ interface ColumnHeadersProps {
 
 export function ColumnHeaders({ properties, layout }: ColumnHeadersProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const navigation = useRootNavigation();
   const coverClass = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 'h-14' : 'h-9';
   return (
     <View className="flex-row pb-1.5 pt-2.5" style={{ paddingLeft: layout.labelWidth }}>
       {properties.map((property) => (
-        <Pressable
-          key={property.id}
-          role="button"
-          aria-label={t('compare.openDetail', { name: property.name })}
-          onPress={() => navigation.navigate('Detail', { propertyId: property.id })}
-          className="flex-1 gap-1 px-[3px] active:opacity-60"
-        >
-          <View>
-            <PropertyCover property={property} className={`rounded-[14px] ${coverClass}`} />
-            {/* Tells apart two units of one building, which share a name. */}
-            {property.floor !== null && (
-              <View className="absolute bottom-1 left-1 rounded-full bg-panel-deep px-1.5">
-                <Text variant="tag" isBold tone="onPanel" maxFontSizeMultiplier={1}>
-                  {formatter.formatFloor(property.floor)}
-                </Text>
-              </View>
-            )}
-          </View>
-          <Text
-            variant={layout.hasWideColumns ? 'caption' : 'tag'}
-            isBold
-            numberOfLines={2}
-            className="text-center"
+        <View key={property.id} className="mx-[3px] flex-1">
+          <Pressable
+            role="button"
+            aria-label={t('compare.openDetail', { name: property.name })}
+            onPress={() => navigation.navigate('Detail', { propertyId: property.id })}
+            className="gap-1 active:opacity-60"
           >
-            {property.name}
-          </Text>
-        </Pressable>
+            <PropertyCover property={property} className={`rounded-[14px] ${coverClass}`} />
+            <Text
+              variant={layout.hasWideColumns ? 'caption' : 'tag'}
+              isBold
+              numberOfLines={2}
+              className="text-center"
+            >
+              {property.name}
+            </Text>
+          </Pressable>
+          {property.floor !== null && <FloorTag floor={property.floor} />}
+        </View>
       ))}
     </View>
   );

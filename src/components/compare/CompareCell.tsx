@@ -29,7 +29,7 @@ export function CompareCell({ label, ...valueProps }: CompareCellProps): ReactEl
           </Text>
         ))}
         {isBest && (
-          <View className="absolute -top-[5px] right-0">
+          <View className="absolute -right-0.5 -top-1.5">
             <BestMark />
           </View>
         )}

@@ -70,7 +70,7 @@ export const compare: typeof english = {
     rating: '★{{rating}}',
     notRated: '未評価',
     notChecked: '未確認',
-    checkedCount: '{{checkedCount}}/{{topicCount}}確認済み',
+    checkedCount: '確認 {{checkedCount}}/{{topicCount}}',
   },
   caveats: {
     outOfDate: '古いデータ',

@@ -45,7 +45,7 @@ export const flags: typeof english = {
       question: '耐震診断や耐震改修は行われていますか？耐震基準適合証明書はありますか？',
     },
     uncertainSeismicStandard: {
-      title: '耐震基準は建築確認日しだい',
+      title: '新耐震基準か要確認',
       reason:
         '{{builtYear}}年完成です。新耐震基準は1981年6月1日以降の建築確認に適用され、工事には1年以上かかるため、新旧どちらの可能性もあります。',
       question: '建築確認済証の日付はいつですか？',

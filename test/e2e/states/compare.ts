@@ -14,7 +14,9 @@ function compareAfterToggling(names) {
   return async (preview) => {
     await toggleProperties(preview, names);
     await preview.pressButton(preview.t('common.done'));
-    await preview.page.getByRole('dialog', { includeHidden: true }).waitFor({ state: 'detached' });
+    await preview.page
+      .getByRole('dialog', { name: preview.t('compare.choose'), includeHidden: true })
+      .waitFor({ state: 'detached' });
   };
 }
 
