@@ -1,12 +1,12 @@
 import { buildProperty, buildPublicData } from '../../../test/factories';
-import { findFlags, runChecks } from './flags';
+import { runChecks } from './flags';
 
 function checkProperty(overrides = {}, hazardLevels = {}) {
   return runChecks(buildProperty(overrides), buildPublicData({ hazardLevels }));
 }
 
 function listFlagKinds(overrides = {}, hazardLevels = {}) {
-  return findFlags(buildProperty(overrides), buildPublicData({ hazardLevels })).map((flag) => flag.kind);
+  return checkProperty(overrides, hazardLevels).flags.map((flag) => flag.kind);
 }
 
 it('reports every topic as not flagged when all inputs are known and within the thresholds', () => {

@@ -103,7 +103,3 @@ export function runChecks(property: PropertyFacts, publicData: PublicData): Chec
   }
   return results;
 }
-
-export function findFlags(property: PropertyFacts, publicData: PublicData): Flag[] {
-  return runChecks(property, publicData).flags;
-}
