@@ -75,7 +75,7 @@ describe('adding photos', () => {
 
     await pressButton(/Take photo/);
 
-    expect(screen.getByRole('button', { name: 'Photo 1' })).toHaveTextContent('Cover');
+    expect(screen.getByText('Cover')).toBeOnTheScreen();
   });
 
   it('adds nothing when the picker is cancelled', async () => {
@@ -143,7 +143,7 @@ describe('photo grid', () => {
 
     fireEvent(getImages().at(-1), 'error');
 
-    expect(screen.getByRole('button', { name: 'Photo 2: Room 2' })).toHaveTextContent(/File missing/);
+    expect(screen.getAllByText('File missing')).toHaveLength(1);
   });
 });
 

@@ -13,17 +13,16 @@ function PhotoCell({ photo, index }: { photo: Photo; index: number }): ReactElem
   const { formatDate } = useFormatter();
   return (
     <View style={{ padding: CELL_PADDING }}>
-      <PhotoTile photo={photo} index={index}>
-        <Text
-          variant="caption"
-          isBold={Boolean(photo.caption)}
-          tone={photo.caption ? 'heading' : 'muted'}
-          numberOfLines={1}
-          className="px-1 pt-1.5"
-        >
-          {photo.caption || formatDate(photo.createdAt)}
-        </Text>
-      </PhotoTile>
+      <PhotoTile photo={photo} index={index} />
+      <Text
+        variant="caption"
+        isBold={Boolean(photo.caption)}
+        tone={photo.caption ? 'heading' : 'muted'}
+        numberOfLines={1}
+        className="px-1 pt-1.5"
+      >
+        {photo.caption || formatDate(photo.createdAt)}
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -21,34 +21,27 @@ function MissingThumbnail(): ReactElement {
   );
 }
 
-interface PhotoTileProps {
-  photo: Photo;
-  index: number;
-  /** Shown below the thumbnail. */
-  children?: ReactNode;
-}
-
-/** A square thumbnail that opens the viewer. */
-export function PhotoTile({ photo, index, children }: PhotoTileProps): ReactElement {
+/** A square thumbnail that opens the viewer. Its texts are siblings of the button, so screen readers reach them. */
+export function PhotoTile({ photo, index }: { photo: Photo; index: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
-    <Pressable
-      role="button"
-      aria-label={getPhotoLabel(t, photo, index)}
-      onPress={() => navigation.navigate('PhotoViewer', { propertyId: photo.propertyId, photoId: photo.id })}
-      className="active:opacity-70"
-    >
-      <View className="aspect-square w-full overflow-hidden rounded-field bg-field">
-        <PhotoImage fileName={photo.fileName} fallback={<MissingThumbnail />}>
-          {index === 0 && (
-            <View className="flex-row p-1.5">
-              <Tag label={t('photos.cover')} tone="accent" />
-            </View>
-          )}
-        </PhotoImage>
-      </View>
-      {children}
-    </Pressable>
+    <View className="aspect-square w-full overflow-hidden rounded-field bg-field">
+      <PhotoImage fileName={photo.fileName} fallback={<MissingThumbnail />}>
+        {index === 0 && (
+          <View className="flex-row p-1.5">
+            <Tag label={t('photos.cover')} tone="accent" />
+          </View>
+        )}
+      </PhotoImage>
+      <Pressable
+        role="button"
+        aria-label={getPhotoLabel(t, photo, index)}
+        onPress={() =>
+          navigation.navigate('PhotoViewer', { propertyId: photo.propertyId, photoId: photo.id })
+        }
+        className="absolute inset-0 active:bg-overlay"
+      />
+    </View>
   );
 }
