@@ -33,7 +33,7 @@ describe('createComparisonCsv', () => {
 
   it('writes prices as plain numbers of yen in Japanese too', () => {
     expect(exportLines([{}, { askingPriceYen: 120_000_000 }], { language: 'ja' })).toContain(
-      '売出価格,円,50400000,120000000',
+      '販売価格,円,50400000,120000000',
     );
   });
 

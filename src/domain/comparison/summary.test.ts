@@ -23,7 +23,7 @@ describe('createPropertySummary', () => {
 
   it('states the price in full', () => {
     expect(summarizeProperty({ askingPriceYen: 123_450_000 }, { language: 'ja' })).toContain(
-      '売出価格：1億2,345万円',
+      '販売価格：1億2,345万円',
     );
   });
 

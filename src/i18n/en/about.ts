@@ -22,7 +22,7 @@ export const about = {
     },
     permissions: {
       title: 'Camera, photos and clipboard',
-      body: 'The camera and photo library are used only for the photos that you add. The clipboard is read when you add a property from a URL, to fill in the link.',
+      body: 'The camera and photo library are used only for the photos that you add. The clipboard is read only when you add a property from a URL or tap the button that pastes coordinates.',
     },
     copies: {
       title: 'Exports and deleting',

@@ -16,7 +16,7 @@ export const compare: typeof english = {
   editLoan: 'ローン条件',
   empty: {
     title: '比較する物件を2件以上追加してください',
-    message: '価格、月々の支払い、災害リスク、スコアを4件まで並べて比べられます。',
+    message: '価格、月々の支払い、ハザード、スコアを4件まで並べて比べられます。',
     oneSelected: '「{{name}}」を選択中です。もう1件選ぶと並べて比べられます。',
     addProperty: '物件を追加',
   },
@@ -35,7 +35,7 @@ export const compare: typeof english = {
   },
   rows: {
     overall: { shortLabel: '総合', label: '総合スコア', unit: '点' },
-    askingPrice: { shortLabel: '売出価格', label: '売出価格', unit: '円' },
+    askingPrice: { shortLabel: '販売価格', label: '販売価格', unit: '円' },
     unitPrice: { shortLabel: 'm²単価', label: 'm²単価', unit: '円' },
     tsuboPrice: { shortLabel: '坪単価', label: '坪単価', unit: '円' },
     deviation: { shortLabel: '中央値比', label: '取引の中央値との差', unit: '%' },
@@ -51,7 +51,7 @@ export const compare: typeof english = {
     age: { shortLabel: '築年数', label: '築年数', unit: '年' },
     tenure: { shortLabel: '土地の権利', label: '土地の権利', unit: '' },
     walk: { shortLabel: '駅徒歩', label: '駅徒歩', unit: '分' },
-    worstHazard: { shortLabel: '最大リスク', label: '最大の災害リスク', unit: 'レベル0〜4' },
+    worstHazard: { shortLabel: 'ハザード', label: '最も高いハザード', unit: 'レベル0〜4' },
     zoning: { shortLabel: '用途地域', label: '用途地域', unit: '' },
     value: { shortLabel: '価格', label: '価格スコア', unit: '点' },
     building: { shortLabel: '建物', label: '建物スコア', unit: '点' },
@@ -81,7 +81,7 @@ export const compare: typeof english = {
   assumptions: {
     costs:
       '月々の合計はローン返済（{{loanSummary}}）を含みます。必要な現金は頭金と諸費用（約{{costPercent}}%）の合計です。',
-    fetchedAt: '公開データは{{date}}時点のものです。',
+    fetchedAt: '公的データは{{date}}時点のものです。',
   },
   csv: {
     export: 'CSVで書き出す',

@@ -14,7 +14,7 @@ export const detail: typeof english = {
     station: '最寄り駅',
     walk: '徒歩{{walkMinutes}}分',
   },
-  status: { title: 'ステータス', change: 'ステータス：{{status}}。変更する' },
+  status: { title: '検討状況', change: '検討状況：{{status}}。変更する' },
   menu: {
     refresh: 'データを再取得',
     openListing: '掲載ページを開く',

@@ -91,7 +91,7 @@ export const hazards: typeof english = {
   point: {
     listingPin: '掲載ページの地図の位置で確認',
     userCoordinates: '入力した座標の位置で確認',
-    approximate: '{{town}}の代表地点で確認（誤差は通常{{distanceM}}m以内）',
+    approximate: '{{town}}の代表点で確認（誤差は通常{{distanceM}}m以内）',
     correct: '正確な位置を指定',
   },
 };

@@ -7,7 +7,7 @@ export const list: typeof english = {
   enterManually: '手入力で追加',
   enterManuallyHint: '価格・面積・築年だけでも登録できます',
   all: 'すべて',
-  filter: 'ステータスで絞り込む',
+  filter: '検討状況で絞り込む',
   empty: {
     title: 'まだ物件がありません',
     message: '気になるマンションを登録すると、成約相場との差、用途地域、5つのハザードを確認できます。',
@@ -16,7 +16,7 @@ export const list: typeof english = {
   search: { open: '検索', close: '検索を閉じる', label: '物件名・住所・駅名' },
   noMatch: {
     title: '該当する物件がありません',
-    message: 'キーワードやステータスを変えてみてください。',
+    message: 'キーワードや検討状況を変えてみてください。',
     action: 'すべての物件を表示',
   },
   allArchived: {
@@ -29,7 +29,7 @@ export const list: typeof english = {
     dateAdded: { label: '追加日', order: '新しい順' },
     overall: { label: '総合スコア', order: '高い順' },
     price: { label: '価格', order: '低い順' },
-    unitPrice: { label: '㎡単価', order: '低い順' },
+    unitPrice: { label: 'm²単価', order: '低い順' },
     estimateDifference: { label: '推定価格との差', order: '推定価格を下回る順' },
   },
   card: {

@@ -5,8 +5,8 @@ export const location: typeof english = {
   addressHint: '相場・用途地域・ハザードの確認に使います。',
   precision: {
     userCoordinates: 'ハザードと用途地域は、入力した座標で調べます。',
-    listingPin: 'ハザードと用途地域は、物件ページの地図の位置で調べます。',
-    town: 'ハザードと用途地域は、町の代表地点で調べます。建物とのずれは通常400m以内です。',
+    listingPin: 'ハザードと用途地域は、掲載ページの地図の位置で調べます。',
+    town: 'ハザードと用途地域は、町の代表点で調べます。建物とのずれは通常400m以内です。',
     townWithoutChome:
       '丁目まで入力してください。このままでは、建物から800m以上離れた地点で調べる場合があります。',
   },
@@ -21,7 +21,7 @@ export const location: typeof english = {
     ambiguous: '都道府県や区、町名を追加してください。',
     chooseCandidate: '町名を選ぶと、ハザードと用途地域を調べられます。',
     municipalityMissing: '相場を調べるには市区町村も必要です。',
-    pinDiscarded: '物件ページの地図の位置は、住所から離れているため使いません。',
+    pinDiscarded: '掲載ページの地図の位置は、住所から離れているため使いません。',
   },
   towns: {
     choose: '町名を選ぶ',

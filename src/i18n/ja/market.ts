@@ -12,7 +12,7 @@ export const market: typeof english = {
   },
   panel: {
     deviation: '中央値比',
-    median: '㎡単価の中央値',
+    median: 'm²単価の中央値',
     count: '取引件数',
     above: '中央値{{median}}より{{percent}}%高い',
     below: '中央値{{median}}より{{percent}}%低い',
@@ -34,8 +34,8 @@ export const market: typeof english = {
   estimate: {
     title: '似た住戸の現在の価格',
     suffix: '推定',
-    asking: '売出 {{askingPrice}}',
-    rangeLabel: '推定範囲は{{low}}から{{high}}、売出価格は{{askingPrice}}です。',
+    asking: '販売 {{askingPrice}}',
+    rangeLabel: '推定範囲は{{low}}から{{high}}、販売価格は{{askingPrice}}です。',
     above: '推定より{{amount}}（{{percent}}%）高い',
     below: '推定より{{amount}}（{{percent}}%）低い',
     equal: '推定との差は1%未満',
@@ -53,7 +53,7 @@ export const market: typeof english = {
     renovated: '改装済み',
   },
   chart: {
-    title: '築年別の㎡単価',
+    title: '築年別のm²単価',
     label: '{{total}}件の取引の散布図。この物件は{{builtYear}}年築、{{unitPrice}}です。',
     subject: 'この物件 {{unitPrice}}',
     median: '中央値 {{unitPrice}}',
@@ -68,8 +68,8 @@ export const market: typeof english = {
     sort: {
       closest: '似ている順',
       latest: '取引が新しい順',
-      lowestUnitPrice: '㎡単価が低い順',
-      highestUnitPrice: '㎡単価が高い順',
+      lowestUnitPrice: 'm²単価が低い順',
+      highestUnitPrice: 'm²単価が高い順',
       lowestPrice: '価格が低い順',
       highestPrice: '価格が高い順',
       largest: '広い順',

@@ -11,6 +11,6 @@ export const share: typeof english = {
   valueSeparator: ' ',
   notes: 'メモ',
   propertyNotes: '{{columnTag}}のメモ',
-  estimate: '類似住戸の推定価格：{{price}}（80%の範囲 {{low}}〜{{high}}）、売出価格との差 {{difference}}',
+  estimate: '類似住戸の推定価格：{{price}}（80%の範囲 {{low}}〜{{high}}）、販売価格との差 {{difference}}',
   median: '取引{{saleCount}}件の中央値：{{unitPrice}}',
 };
