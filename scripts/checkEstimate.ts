@@ -25,29 +25,33 @@ const TARGETS: Target[] = [
   { name: 'estimatedSharePct', getValue: (f) => f.estimatedSharePct, min: 95, max: 100 },
 ];
 
+async function checkEstimate(salesDirectory: string): Promise<void> {
+  const tokyoSales = new Map(
+    [...(await readSalesByMunicipality(salesDirectory))].filter(([code]) => isTokyoCode(code)),
+  );
+  const figuresByQuarter: BacktestFigures[] = [];
+  for (const quarter of TARGET_QUARTERS) {
+    const figures = calculateFigures(await runBacktest(tokyoSales, quarter));
+    if (!figures)
+      throw new Error(`salesDirectory ${salesDirectory} has no Tokyo sale to predict in ${quarter}.`);
+    console.log(formatFigures(`Tokyo ${quarter}`, figures));
+    figuresByQuarter.push(figures);
+  }
+
+  const means: Record<string, number> = {};
+  for (const { name, getValue, min, max } of TARGETS) {
+    const value = meanBy(figuresByQuarter, getValue);
+    means[name] = Number(value.toFixed(3));
+    if (value >= min && value <= max) continue;
+    console.error(`${name} is ${value}; expected ${min} to ${max}.`);
+    process.exitCode = 1;
+  }
+  console.log(JSON.stringify(means));
+}
+
 const [salesDirectory] = process.argv.slice(2);
 if (!salesDirectory) {
   console.error('Usage: npm run check:estimate -- <salesDirectory>');
   process.exit(2);
 }
-
-const tokyoSales = new Map(
-  [...readSalesByMunicipality(salesDirectory)].filter(([code]) => isTokyoCode(code)),
-);
-const figuresByQuarter = TARGET_QUARTERS.map((quarter) => {
-  const figures = calculateFigures(runBacktest(tokyoSales, quarter));
-  if (!figures)
-    throw new Error(`salesDirectory ${salesDirectory} has no Tokyo sale to predict in ${quarter}.`);
-  console.log(formatFigures(`Tokyo ${quarter}`, figures));
-  return figures;
-});
-
-const means: Record<string, number> = {};
-for (const { name, getValue, min, max } of TARGETS) {
-  const value = meanBy(figuresByQuarter, getValue);
-  means[name] = Number(value.toFixed(3));
-  if (value >= min && value <= max) continue;
-  console.error(`${name} is ${value}; expected ${min} to ${max}.`);
-  process.exitCode = 1;
-}
-console.log(JSON.stringify(means));
+void checkEstimate(salesDirectory);

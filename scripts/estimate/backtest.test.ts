@@ -9,8 +9,8 @@ function runOnSales(sales) {
   return runBacktest(new Map([['13108', { latestQuarter: '2025Q4', sales }]]), '2025Q4');
 }
 
-it('reports the errors against the closed price', () => {
-  expect(calculateFigures(runOnSales([...HISTORY, TARGET_SALE]))).toEqual({
+it('reports the errors against the closed price', async () => {
+  expect(calculateFigures(await runOnSales([...HISTORY, TARGET_SALE]))).toEqual({
     saleCount: 1,
     medianRuleErrorPct: 20,
     estimateErrorPct: 20,
@@ -20,18 +20,18 @@ it('reports the errors against the closed price', () => {
   });
 });
 
-it('uses no sale from the two quarters before the target', () => {
+it('uses no sale from the two quarters before the target', async () => {
   const laterSales = ['2025Q2', '2025Q3'].flatMap((quarter) =>
     range(50).map(() => ({ ...TARGET_SALE, quarter })),
   );
-  const [{ summary }] = runOnSales([...HISTORY, ...laterSales, TARGET_SALE]);
+  const [{ summary }] = await runOnSales([...HISTORY, ...laterSales, TARGET_SALE]);
   expect(summary).toMatchObject({ comparableCount: 30, estimate: { priceYen: 56_000_000 } });
 });
 
-it('skips a target under 40 m²', () => {
-  expect(runOnSales([...HISTORY, { ...TARGET_SALE, areaM2: 35 }])).toEqual([]);
+it('skips a target under 40 m²', async () => {
+  expect(await runOnSales([...HISTORY, { ...TARGET_SALE, areaM2: 35 }])).toEqual([]);
 });
 
-it('skips a municipality with 29 sales', () => {
-  expect(runOnSales([...HISTORY.slice(1), TARGET_SALE])).toEqual([]);
+it('skips a municipality with 29 sales', async () => {
+  expect(await runOnSales([...HISTORY.slice(1), TARGET_SALE])).toEqual([]);
 });

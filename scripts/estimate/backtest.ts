@@ -29,9 +29,12 @@ export interface BacktestFigures {
   estimatedSharePct: number;
 }
 
-export function readSalesByMunicipality(salesDirectory: string): Map<string, SalesData> {
-  const entries = [...readSalesBodies(salesDirectory)];
-  return new Map(entries.map(([code, bodies]) => [code, mergeSalesData(bodies.map(parseSalesBody))]));
+export async function readSalesByMunicipality(salesDirectory: string): Promise<Map<string, SalesData>> {
+  const salesByCode = new Map<string, SalesData>();
+  for (const [code, bodies] of readSalesBodies(salesDirectory)) {
+    salesByCode.set(code, mergeSalesData(await Promise.all(bodies.map(parseSalesBody))));
+  }
+  return salesByCode;
 }
 
 export function isTokyoCode(municipalityCode: string): boolean {
@@ -39,7 +42,10 @@ export function isTokyoCode(municipalityCode: string): boolean {
 }
 
 /** Each price class is predicted from its own earlier sales, because the app never pools them. */
-export function runBacktest(salesByCode: Map<string, SalesData>, targetQuarter: string): BacktestCase[] {
+export function runBacktest(
+  salesByCode: Map<string, SalesData>,
+  targetQuarter: string,
+): Promise<BacktestCase[]> {
   const targetIndex = toQuarterIndex(targetQuarter);
   const latestQuarter = fromQuarterIndex(targetIndex - PUBLICATION_LAG_QUARTERS);
   const today = new Date(
@@ -47,20 +53,25 @@ export function runBacktest(salesByCode: Map<string, SalesData>, targetQuarter: 
     (targetIndex % QUARTERS_PER_YEAR) * 3 + 1,
   );
 
-  return [...salesByCode].flatMap(([municipalityCode, { sales }]) =>
+  const cases = [...salesByCode].flatMap(([municipalityCode, { sales }]) =>
     PRICE_CLASSES.flatMap((priceClass) => {
       const history = { latestQuarter, sales: selectWindowSales({ latestQuarter, sales }, priceClass) };
       if (history.sales.length < MIN_ESTIMATE_SALE_COUNT) return [];
       return sales
         .filter((sale) => sale.priceClass === priceClass && sale.quarter === targetQuarter)
         .filter((sale) => sale.areaM2 >= MIN_TARGET_AREA_M2)
-        .map((sale) => ({ municipalityCode, sale, summary: summarizeAsListing(history, sale, today) }));
+        .map(async (sale) => ({
+          municipalityCode,
+          sale,
+          summary: await summarizeAsListing(history, sale, today),
+        }));
     }),
   );
+  return Promise.all(cases);
 }
 
 /** Passes only what the app knows about a listing: no price, quarter or renovation. */
-function summarizeAsListing(history: SalesData, sale: Sale, today: Date): MarketSummary {
+function summarizeAsListing(history: SalesData, sale: Sale, today: Date): Promise<MarketSummary> {
   const { district, builtYear, layout, structure } = sale;
   const areaM2 = toListedAreaM2(sale.areaM2, sale.priceClass);
   return summarizeMarket(history, { town: district, areaM2, builtYear, layout, structure }, today);

@@ -140,7 +140,7 @@ describe('any notebook', () => {
       const parts = await buildParts(createServices(files), contents, {
         maxFileByteCount: MAX_FILE_BYTE_COUNT,
       });
-      check({ contents, files, texts: parts.map(({ file }) => file.text) });
+      await check({ contents, files, texts: parts.map(({ file }) => file.text) });
     });
     return fc.assert(property, { seed: 1, numRuns: 50 });
   }
@@ -151,8 +151,10 @@ describe('any notebook', () => {
     }));
 
   it('survives a round trip through UTF-8 files', () =>
-    assertForAnyNotebook(({ contents, files, texts }) => {
-      const parts = texts.map((text) => parseExport(Buffer.from(text).toString()).parsed);
+    assertForAnyNotebook(async ({ contents, files, texts }) => {
+      const parts = await Promise.all(
+        texts.map(async (text) => (await parseExport(Buffer.from(text).toString())).parsed),
+      );
       const collectRecords = (section) => parts.flatMap(({ records }) => records[section]);
       const photoFiles = parts.flatMap(({ records, photoContents }) =>
         records.photos.map(({ id, fileName }) => [fileName, photoContents.get(id)]),

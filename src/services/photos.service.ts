@@ -1,17 +1,14 @@
 import { getPhotoFileName } from '../domain/records/photoFileName';
-import type { PhotoFiles } from '../types/device.types';
 import type { Photo } from '../types/property.types';
 import type { Services } from '../types/services.types';
 
-export interface CleanupServices extends Pick<Services, 'propertyStore'> {
-  photoFiles: Pick<PhotoFiles, 'listFileNames' | 'deleteFile'>;
-}
+export type PhotoServices = Pick<Services, 'propertyStore' | 'photoFiles'>;
 
 /**
  * Deletes the files that no stored photo record names. It goes by storage keys, not by loaded records, so
  * the file of an unreadable record stays. Never rejects: the next start repeats it.
  */
-export async function removeOrphanFiles({ photoFiles, propertyStore }: CleanupServices): Promise<void> {
+export async function removeOrphanFiles({ photoFiles, propertyStore }: PhotoServices): Promise<void> {
   try {
     const fileNames = await photoFiles.listFileNames();
     const usedFileNames = new Set((await propertyStore.listPhotoIds()).map(getPhotoFileName));
@@ -24,7 +21,7 @@ export async function removeOrphanFiles({ photoFiles, propertyStore }: CleanupSe
 
 /** Runs `write`, which stores files and then their records, and removes the files again if it fails. */
 export async function writeWithFileRollback(
-  services: CleanupServices,
+  services: PhotoServices,
   write: () => Promise<void>,
 ): Promise<void> {
   try {
@@ -37,7 +34,7 @@ export async function writeWithFileRollback(
 
 /** Never rewrites the file of a stored photo, which an interruption would truncate. Restores a missing one. */
 export async function writeImportedFiles(
-  { photoFiles, propertyStore }: Services,
+  { photoFiles, propertyStore }: PhotoServices,
   photos: Photo[],
   photoContents: Map<string, string>,
 ): Promise<void> {

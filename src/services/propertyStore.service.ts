@@ -1,8 +1,9 @@
 import { chunk, groupBy, trimEnd } from 'es-toolkit';
 import { selectNewer } from '../domain/records/mergeRecords';
 import type { KeyValueStorage } from '../types/device.types';
-import type { UnreadableRecord } from '../types/notebook.types';
+import type { NotebookRecords, UnreadableRecord } from '../types/notebook.types';
 import type { PropertyStore } from '../types/propertyStore.types';
+import { mapInSteps, runInSlices, type Steps } from '../utils/timeSlices';
 import { createPublicDataCache } from './publicDataCache.service';
 import {
   decodeValue,
@@ -58,7 +59,8 @@ export function createPropertyStore(storage: KeyValueStorage): PropertyStore {
       const items: Item[] = [];
       for (const batch of chunk(keys, KEYS_PER_BATCH)) {
         const values = await readValues(storage, batch);
-        items.push(...batch.flatMap((key) => decodeRecord(kind, key, values[key] ?? null)));
+        const decoding = mapInSteps(batch, (key) => decodeRecord(kind, key, values[key] ?? null));
+        items.push(...(await runInSlices(decoding)).flat());
       }
       // A primary key that became readable again competes with its alternate key.
       return selectNewer([], items, kind.getId);
@@ -75,25 +77,29 @@ export function createPropertyStore(storage: KeyValueStorage): PropertyStore {
     return { records, unreadableRecords };
   }
 
-  function encodeKind<Item>(kind: RecordKind<Item>, records: Item[] = []): [string, string][] {
-    return records.map((record) => {
+  function encodeKind<Item>(kind: RecordKind<Item>, records: Item[] = []): Steps<[string, string][]> {
+    return mapInSteps(records, (record) => {
       let key = getRecordKey(kind, record);
       while (unreadableKeys.has(key)) key += ALTERNATE_KEY_SUFFIX;
       return [key, encodeRecord(kind, record)];
     });
   }
 
+  function* encodeRecords(records: Partial<NotebookRecords>): Steps<[string, string][]> {
+    return [
+      ...(yield* encodeKind(PROPERTY_KIND, records.properties)),
+      ...(yield* encodeKind(NOTE_KIND, records.notes)),
+      ...(yield* encodeKind(PHOTO_KIND, records.photos)),
+      ...(yield* encodeKind(PUBLIC_DATA_KIND, records.publicData)),
+      ...(yield* encodeKind(SETTINGS_KIND, records.settings ? [records.settings] : [])),
+    ];
+  }
+
   return {
     loadRecords,
 
-    async saveRecords({ properties, notes, photos, publicData, settings }) {
-      await writeValues(storage, [
-        ...encodeKind(PROPERTY_KIND, properties),
-        ...encodeKind(NOTE_KIND, notes),
-        ...encodeKind(PHOTO_KIND, photos),
-        ...encodeKind(PUBLIC_DATA_KIND, publicData),
-        ...encodeKind(SETTINGS_KIND, settings ? [settings] : []),
-      ]);
+    async saveRecords(records) {
+      await writeValues(storage, await runInSlices(encodeRecords(records)));
     },
 
     removeRecords({ propertyIds = [], noteIds = [], photoIds = [], publicDataIds = [] }) {

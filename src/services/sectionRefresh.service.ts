@@ -13,6 +13,7 @@ import {
 } from '../domain/publicData/sections';
 import { canResolveFromCache } from '../domain/publicData/snapshots';
 import { getNextTimestamp } from '../domain/records/timestamps';
+import type { MarketSummary } from '../types/market.types';
 import type { Property } from '../types/property.types';
 import type { CacheEntry } from '../types/propertyStore.types';
 import type { PublicData } from '../types/publicData.types';
@@ -82,12 +83,25 @@ export function createSectionRefresh(
     });
   }
 
+  /** Runs outside the write lock, so that a Save does not wait for the price model. */
+  async function loadMarket(property: Property, policy: CachePolicy): Promise<LoadOutcome<MarketSummary>> {
+    const { entry, failure } = await sales.loadSales(property.municipalityCode ?? '', policy);
+    if (!entry) return { entry, failure };
+    try {
+      return {
+        entry: { ...entry, value: await summarizeMarket(entry.value, property, policy.now) },
+        failure,
+      };
+    } catch {
+      return { entry: null, failure: 'error' };
+    }
+  }
+
   async function loadSection(property: Property, section: Section, policy: CachePolicy): Promise<Update> {
     if (section === 'market') {
-      const outcome = await sales.loadSales(property.municipalityCode ?? '', policy);
-      return toUpdate(section, outcome, (publicData, { value, fetchedAt }) => ({
+      return toUpdate(section, await loadMarket(property, policy), (publicData, { value, fetchedAt }) => ({
         ...publicData,
-        market: toMarketSnapshot(summarizeMarket(value, property, policy.now), fetchedAt),
+        market: toMarketSnapshot(value, fetchedAt),
       }));
     }
     if (section === 'zoning') {

@@ -2,10 +2,9 @@ import { keyBy } from 'es-toolkit';
 import { reconcilePublicData } from '../domain/publicData/pendingPublicData';
 import { selectNewer, selectNewerRecords } from '../domain/records/mergeRecords';
 import { pruneCompareIds } from '../domain/records/settings';
-import { writeImportedFiles, writeWithFileRollback } from '../services/photos.service';
+import { type PhotoServices, writeImportedFiles, writeWithFileRollback } from '../services/photos.service';
 import type { NotebookRecords } from '../types/notebook.types';
 import type { PublicData } from '../types/publicData.types';
-import type { Services } from '../types/services.types';
 import type { Notebook, NotebookState } from '../types/stores.types';
 import { selectRecords } from './selectRecords';
 
@@ -28,7 +27,7 @@ function selectNewerPublicData(
 
 /** Writes the photo files, then every record in one batch, so a failed import changes nothing. */
 export function importRecords(
-  services: Services,
+  services: PhotoServices,
   notebook: Notebook,
   incoming: NotebookRecords,
   photoContents: Map<string, string>,

@@ -1,7 +1,7 @@
 import { Mutex, noop } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { getUsedCacheKeys } from '../domain/publicData/cacheKeys';
-import { type CleanupServices, removeOrphanFiles } from '../services/photos.service';
+import { type PhotoServices, removeOrphanFiles } from '../services/photos.service';
 import type { Property } from '../types/property.types';
 import type { Services } from '../types/services.types';
 import type { Notebook, NotebookState } from '../types/stores.types';
@@ -14,7 +14,7 @@ export function requireProperty(state: NotebookState, propertyId: string): Prope
   return property;
 }
 
-export function createNotebook(services: CleanupServices & Pick<Services, 'clock'>): Notebook {
+export function createNotebook(services: PhotoServices & Pick<Services, 'clock'>): Notebook {
   const { propertyStore, clock } = services;
   const store = createStore(() => INITIAL_NOTEBOOK_STATE);
   const mutex = new Mutex();

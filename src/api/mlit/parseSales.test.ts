@@ -26,8 +26,8 @@ function parseRows(...rows) {
 }
 
 describe('parseSalesBody', () => {
-  it('converts a condominium row', () => {
-    expect(parseRows(buildRow()).sales).toEqual([
+  it('converts a condominium row', async () => {
+    expect((await parseRows(buildRow())).sales).toEqual([
       {
         priceClass: '02',
         district: '木場',
@@ -42,21 +42,23 @@ describe('parseSalesBody', () => {
     ]);
   });
 
-  it('reads a survey row as class 01', () => {
-    expect(parseRows(buildRow({ PriceCategory: '不動産取引価格情報' })).sales[0].priceClass).toBe('01');
+  it('reads a survey row as class 01', async () => {
+    expect((await parseRows(buildRow({ PriceCategory: '不動産取引価格情報' }))).sales[0].priceClass).toBe(
+      '01',
+    );
   });
 
-  it('reads empty optional fields as unknown', () => {
-    const { sales } = parseRows(buildRow({ FloorPlan: '', Structure: '', Renovation: undefined }));
+  it('reads empty optional fields as unknown', async () => {
+    const { sales } = await parseRows(buildRow({ FloorPlan: '', Structure: '', Renovation: undefined }));
     expect(sales).toMatchObject([{ layout: null, structure: null, isRenovated: null }]);
   });
 
-  it('accepts a full-width quarter digit', () => {
-    expect(parseRows(buildRow({ Period: '2024年第１四半期' })).latestQuarter).toBe('2024Q1');
+  it('accepts a full-width quarter digit', async () => {
+    expect((await parseRows(buildRow({ Period: '2024年第１四半期' }))).latestQuarter).toBe('2024Q1');
   });
 
-  it('keeps a row with a stated residential use', () => {
-    expect(parseRows(buildRow({ Use: '住宅' })).sales).toHaveLength(1);
+  it('keeps a row with a stated residential use', async () => {
+    expect((await parseRows(buildRow({ Use: '住宅' }))).sales).toHaveLength(1);
   });
 
   it.each([
@@ -72,21 +74,21 @@ describe('parseSalesBody', () => {
     ['Area', '2,000㎡以上'],
     ['Area', '0'],
     ['TradePrice', ''],
-  ])('excludes a row whose %s is "%s"', (field, value) => {
-    expect(parseRows(buildRow({ [field]: value })).sales).toEqual([]);
+  ])('excludes a row whose %s is "%s"', async (field, value) => {
+    expect((await parseRows(buildRow({ [field]: value }))).sales).toEqual([]);
   });
 
-  it('keeps identical rows, which can be different sales', () => {
-    expect(parseRows(buildRow(), buildRow()).sales).toHaveLength(2);
+  it('keeps identical rows, which can be different sales', async () => {
+    expect((await parseRows(buildRow(), buildRow())).sales).toHaveLength(2);
   });
 
-  it('takes the latest quarter from all rows, including excluded ones', () => {
+  it('takes the latest quarter from all rows, including excluded ones', async () => {
     const landRow = buildRow({ Type: '宅地(土地)', Period: '2026年第1四半期' });
-    expect(parseRows(landRow, buildRow()).latestQuarter).toBe('2026Q1');
+    expect((await parseRows(landRow, buildRow())).latestQuarter).toBe('2026Q1');
   });
 
-  it('has no latest quarter without rows', () => {
-    expect(parseRows()).toEqual({ latestQuarter: null, sales: [] });
+  it('has no latest quarter without rows', async () => {
+    expect(await parseRows()).toEqual({ latestQuarter: null, sales: [] });
   });
 
   it.each([
@@ -95,8 +97,8 @@ describe('parseSalesBody', () => {
     ['a row without a price field', JSON.stringify({ data: [buildRow({ TradePrice: undefined })] })],
     ['a numeric field', JSON.stringify({ data: [buildRow({ Area: 70 })] })],
     ['an English period', JSON.stringify({ data: [buildRow({ Period: '1st quarter 2024' })] })],
-  ])('rejects %s as malformed', (_description, body) => {
-    expect(() => parseSalesBody(body)).toThrow(expect.objectContaining({ reason: 'malformed' }));
+  ])('rejects %s as malformed', async (_description, body) => {
+    await expect(parseSalesBody(body)).rejects.toMatchObject({ reason: 'malformed' });
   });
 });
 
@@ -116,19 +118,19 @@ describe('arbitrary sales bodies', () => {
     })
     .map(buildRow);
 
-  it('rejects any other JSON as malformed', () => {
-    fc.assert(
-      fc.property(fc.array(fc.jsonValue(), { minLength: 1 }), (data) => {
-        expect(() => parseRows(...data)).toThrow(expect.objectContaining({ reason: 'malformed' }));
+  it('rejects any other JSON as malformed', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(fc.jsonValue(), { minLength: 1 }), async (data) => {
+        await expect(parseRows(...data)).rejects.toMatchObject({ reason: 'malformed' });
       }),
       options,
     );
   });
 
-  it('gives a summary whose numbers are all non-negative integers', () => {
-    fc.assert(
-      fc.property(fc.array(rowArbitrary, { maxLength: 120, size: 'max' }), (rows) => {
-        const summary = summarizeMarket(parseRows(...rows), buildProperty(), new Date(NOW));
+  it('gives a summary whose numbers are all non-negative integers', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(rowArbitrary, { maxLength: 120, size: 'max' }), async (rows) => {
+        const summary = await summarizeMarket(await parseRows(...rows), buildProperty(), new Date(NOW));
         const numbers = [summary, summary.estimate, ...summary.trend]
           .flatMap(Object.values)
           .filter((value) => typeof value === 'number');

@@ -4,11 +4,13 @@ import { z } from 'zod';
 import { parseStructure } from '../../domain/property/structure';
 import type { PriceClass, Sale, SalesData } from '../../types/market.types';
 import { PublicDataError } from '../../utils/errors';
+import { mapInSteps, runInSlices, type Steps } from '../../utils/timeSlices';
 import { parseJsonBody } from './parseJson';
 
 const CONDOMINIUM_TYPE = '中古マンション等';
 const RESIDENTIAL_USE = '住宅';
 const SENTINEL_AREAS = ['8888', '9999'];
+const ROWS_PER_STEP = 200;
 
 const PRICE_CLASS_BY_CATEGORY = new Map<string, PriceClass>([
   ['不動産取引価格情報', '01'],
@@ -38,7 +40,7 @@ const rowSchema = z.object({
   Renovation: z.string().default(''),
   Remarks: z.string().default(''),
 });
-const bodySchema = z.object({ data: z.array(rowSchema) });
+const bodySchema = z.object({ data: z.array(z.unknown()) });
 
 type Row = z.infer<typeof rowSchema>;
 
@@ -51,19 +53,25 @@ const parseQuarter = memoize((period: string) => {
   return `${match[1]}Q${match[2]}`;
 });
 
-/** Converts an XIT001 body to its usable condominium sales. Throws `PublicDataError` if it is malformed. */
-export function parseSalesBody(body: string): SalesData {
-  const rows = parseRows(body);
+/** Converts an XIT001 body to its usable condominium sales. Rejects with `PublicDataError` if it is malformed. */
+export function parseSalesBody(body: string): Promise<SalesData> {
+  return runInSlices(convertBody(body));
+}
+
+function* convertBody(body: string): Steps<SalesData> {
+  const { data } = validateValue(bodySchema, parseJsonBody(body));
+  const rows = yield* mapInSteps(data, (row) => validateValue(rowSchema, row), ROWS_PER_STEP);
+  const sales = yield* mapInSteps(rows, parseSale, ROWS_PER_STEP);
   return {
     latestQuarter: max(rows, (row) => parseQuarter(row.Period)) ?? null,
-    sales: rows.map(parseSale).filter((sale) => sale !== null),
+    sales: sales.filter((sale) => sale !== null),
   };
 }
 
-function parseRows(body: string): Row[] {
-  const result = bodySchema.safeParse(parseJsonBody(body));
+function validateValue<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
   if (!result.success) throw new PublicDataError('malformed', 'Sales body has no data array of XIT001 rows.');
-  return result.data.data;
+  return result.data;
 }
 
 function parseSale(row: Row): Sale | null {

@@ -1,13 +1,6 @@
 import { z } from 'zod';
 import { MAX_EXPORT_PART_COUNT } from '../../config/limits';
-import {
-  FORMAT_VERSION,
-  noteSchema,
-  photoSchema,
-  propertySchema,
-  publicDataSchema,
-  settingsSchema,
-} from '../records/recordSchemas';
+import { FORMAT_VERSION, photoSchema, settingsSchema } from '../records/recordSchemas';
 
 export const FORMAT_NAME = 'sumikurabe-export';
 
@@ -22,7 +15,10 @@ export const identitySchema = z.object({
 });
 
 // z.base64() decodes with atob. A quantified pattern would overflow the regex stack on a photo's length.
-const photoContentSchema = z.object({ base64: z.base64().nullable() });
+export const exportedPhotoSchema = photoSchema.and(z.object({ base64: z.base64().nullable() }));
+
+/** Records are validated one at a time, so that a large file does not block the thread. */
+const recordListSchema = z.array(z.unknown());
 
 /** `scores` and `notices` are written for human readers and are not imported. */
 export const exportSchema = z
@@ -32,10 +28,10 @@ export const exportSchema = z
     partNumber: z.int().positive(),
     partCount: z.int().max(MAX_EXPORT_PART_COUNT),
     settings: settingsSchema.nullable(),
-    properties: z.array(propertySchema),
-    notes: z.array(noteSchema),
-    photos: z.array(photoSchema.and(photoContentSchema)),
-    publicData: z.array(publicDataSchema),
+    properties: recordListSchema,
+    notes: recordListSchema,
+    photos: recordListSchema,
+    publicData: recordListSchema,
     unreadableRecords: z.array(z.unknown()).catch([]),
   })
   .refine(({ partNumber, partCount }) => partNumber <= partCount, { path: ['partNumber'] });

@@ -22,14 +22,19 @@ describe('format version 1', () => {
   const text = readFileSync(join(__dirname, '../../../test/fixtures/export-v1.json'), 'utf8');
   const file = JSON.parse(text);
 
-  it('imports every record of the committed export unchanged', () => {
+  it('imports every record of the committed export unchanged', async () => {
     const { settings, properties, notes, publicData } = file;
 
-    expect(parseExport(text).parsed.records).toMatchObject({ settings, properties, notes, publicData });
+    expect((await parseExport(text)).parsed.records).toMatchObject({
+      settings,
+      properties,
+      notes,
+      publicData,
+    });
   });
 
-  it('imports the photo of the committed export', () => {
-    const { records, photoContents } = parseExport(text).parsed;
+  it('imports the photo of the committed export', async () => {
+    const { records, photoContents } = (await parseExport(text)).parsed;
 
     expect(records.photos[0].caption).toBe('バルコニーから');
     expect(photoContents.get('00000000-0000-4000-8000-0000000000c1')).toBe(file.photos[0].base64);
@@ -44,8 +49,11 @@ describe('a re-saved file', () => {
     ['escaped Japanese text', escapeNonAscii(exportText)],
     ['a decomposed app name', buildExportText({ appName: '住みくらべ'.normalize('NFD') })],
     ['an unknown field', buildExportText({ comment: 'Checked' })],
-  ])('imports the same with %s', (_variant, text) => {
-    expect(parseExport(text)).toEqual({ kind: 'parsed', parsed: parseExport(exportText).parsed });
+  ])('imports the same with %s', async (_variant, text) => {
+    expect(await parseExport(text)).toEqual({
+      kind: 'parsed',
+      parsed: (await parseExport(exportText)).parsed,
+    });
   });
 });
 
@@ -64,75 +72,83 @@ describe('a refused file', () => {
     ['deep nesting', `${exportText.slice(0, -1)},"extra":${nestedArrays}}`, 'tooDeep'],
     ['UTF-16 encoding', Buffer.from(`\uFEFF${exportText}`, 'utf16le').toString(), 'wrongEncoding'],
     ['Japanese text lost to an ASCII encoding', exportText.replace(/[^ -~]/g, '?'), 'wrongEncoding'],
-  ])('names the cause of a file with %s', (_variant, text, reason) => {
-    expect(parseExport(text)).toEqual({ kind: 'refused', refusal: { reason } });
+  ])('names the cause of a file with %s', async (_variant, text, reason) => {
+    expect(await parseExport(text)).toEqual({ kind: 'refused', refusal: { reason } });
   });
 
   it.each([
     [{ notes: undefined }, 'notes'],
     [{ partNumber: 3, partCount: 2 }, 'partNumber'],
     [{ partCount: 1e9 }, 'partCount'],
-  ])('names the invalid field of %p', (overrides, fieldName) => {
-    expect(parseExport(buildExportText(overrides)).refusal).toEqual({ reason: 'invalidField', fieldName });
+  ])('names the invalid field of %p', async (overrides, fieldName) => {
+    expect((await parseExport(buildExportText(overrides))).refusal).toEqual({
+      reason: 'invalidField',
+      fieldName,
+    });
   });
 
-  it('names the position of an invalid record', () => {
+  it('names the position of an invalid record', async () => {
     const properties = [buildProperty(), buildProperty({ id: PROPERTY_IDS[1], areaM2: '70' })];
 
-    expect(parseExport(buildExportText({ properties })).refusal).toEqual({
+    expect((await parseExport(buildExportText({ properties }))).refusal).toEqual({
       reason: 'invalidRecord',
       section: 'properties',
       recordNumber: 2,
     });
   });
 
-  it('refuses a repeated id', () => {
+  it('refuses a repeated id', async () => {
     const text = buildExportText({ notes: [buildNote(), buildNote({ text: 'Second' })] });
 
-    expect(parseExport(text).refusal).toMatchObject({ section: 'notes', recordNumber: 2 });
+    expect((await parseExport(text)).refusal).toMatchObject({ section: 'notes', recordNumber: 2 });
   });
 
-  it('refuses a note whose property is not in the file', () => {
+  it('refuses a note whose property is not in the file', async () => {
     const text = buildExportText({ notes: [buildNote({ propertyId: PROPERTY_IDS[4] })] });
 
-    expect(parseExport(text).refusal).toMatchObject({ section: 'notes', recordNumber: 1 });
+    expect((await parseExport(text)).refusal).toMatchObject({ section: 'notes', recordNumber: 1 });
   });
 });
 
 describe('values that reach the file system or the browser', () => {
   it.each(['../escape.jpg', '/etc/escape.jpg', `${PROPERTY_IDS[4]}.jpg`])(
     'refuses the file name %s',
-    (fileName) => {
-      expect(parseWithPhoto({ fileName }).refusal).toMatchObject({ section: 'photos' });
+    async (fileName) => {
+      expect((await parseWithPhoto({ fileName })).refusal).toMatchObject({ section: 'photos' });
     },
   );
 
-  it.each(['../escape', '__proto__'])('refuses the photo id %s', (id) => {
-    expect(parseWithPhoto({ id, fileName: `${id}.jpg` }).refusal).toMatchObject({ section: 'photos' });
+  it.each(['../escape', '__proto__'])('refuses the photo id %s', async (id) => {
+    expect((await parseWithPhoto({ id, fileName: `${id}.jpg` })).refusal).toMatchObject({
+      section: 'photos',
+    });
   });
 
   it.each([
     'tel:0300000000',
     'https://other.example/@suumo.jp/ms/chuko/tokyo/sc_koto/nc_12345678/',
     'https://suumo.jp.other.example/ms/chuko/tokyo/sc_koto/nc_12345678/',
-  ])('refuses the listing URL %s', (listingUrl) => {
+  ])('refuses the listing URL %s', async (listingUrl) => {
     const text = buildExportText({ properties: [buildProperty({ listingUrl })] });
 
-    expect(parseExport(text).refusal).toMatchObject({ section: 'properties' });
+    expect((await parseExport(text)).refusal).toMatchObject({ section: 'properties' });
   });
 });
 
 describe('photo contents', () => {
-  it.each(['/9j/2Q=', '/9j/2Q*=', '/9==2Q==', 'data:image/jpeg;base64,/9j/2Q=='])('refuses %s', (base64) => {
-    expect(parseWithPhoto({ base64 }).refusal).toMatchObject({ section: 'photos' });
+  it.each(['/9j/2Q=', '/9j/2Q*=', '/9==2Q==', 'data:image/jpeg;base64,/9j/2Q=='])(
+    'refuses %s',
+    async (base64) => {
+      expect((await parseWithPhoto({ base64 })).refusal).toMatchObject({ section: 'photos' });
+    },
+  );
+
+  it('accepts 20 million base64 characters', async () => {
+    expect((await parseWithPhoto({ base64: 'QUJD'.repeat(5_000_000) })).kind).toBe('parsed');
   });
 
-  it('accepts 20 million base64 characters', () => {
-    expect(parseWithPhoto({ base64: 'QUJD'.repeat(5_000_000) }).kind).toBe('parsed');
-  });
-
-  it('keeps the record of a photo that was exported without its image', () => {
-    const { records, photoContents } = parseWithPhoto({ base64: null }).parsed;
+  it('keeps the record of a photo that was exported without its image', async () => {
+    const { records, photoContents } = (await parseWithPhoto({ base64: null })).parsed;
 
     expect(records.photos).toEqual([buildPhoto()]);
     expect(photoContents.size).toBe(0);
@@ -142,8 +158,8 @@ describe('photo contents', () => {
 it.each([
   [[{ key: 'property/1', reason: 'corrupt', rawValue: '{"na' }, 7], 2],
   ['not a list', 0],
-])('imports a file whose unreadableRecords is %j', (unreadableRecords, expectedCount) => {
-  expect(parseExport(buildExportText({ unreadableRecords })).parsed.unreadableRecordCount).toBe(
+])('imports a file whose unreadableRecords is %j', async (unreadableRecords, expectedCount) => {
+  expect((await parseExport(buildExportText({ unreadableRecords }))).parsed.unreadableRecordCount).toBe(
     expectedCount,
   );
 });

@@ -1,16 +1,17 @@
 import { omit } from 'es-toolkit';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { MAX_IMPORT_NESTING_DEPTH } from '../../config/limits';
 import { RECORD_SECTIONS } from '../../types/backup.types';
-import type { FileFailure, ParsedExport, ParseResult, RecordSection } from '../../types/backup.types';
+import type { FileFailure, ParseResult, RecordSection } from '../../types/backup.types';
 import type { NotebookRecords } from '../../types/notebook.types';
-import { FORMAT_VERSION } from '../records/recordSchemas';
-import { APP_NAME, exportSchema, FORMAT_NAME, identitySchema } from './exportFormat';
+import { mapInSteps, runInSlices, type Steps } from '../../utils/timeSlices';
+import { FORMAT_VERSION, noteSchema, propertySchema, publicDataSchema } from '../records/recordSchemas';
+import { APP_NAME, exportedPhotoSchema, exportSchema, FORMAT_NAME, identitySchema } from './exportFormat';
 
 /** The format name as it appears when a UTF-16 file is decoded as UTF-8. */
 const UTF16_FORMAT_NAME = [...FORMAT_NAME].join('\0');
 
-const recordPathSchema = z.tuple([z.enum(RECORD_SECTIONS), z.number()], z.unknown());
+const RECORDS_PER_DEPTH_CHECK = 100;
 
 export function refuseFile(reason: FileFailure): ParseResult {
   return { kind: 'refused', refusal: { reason } };
@@ -20,15 +21,32 @@ function refuseRecord(section: RecordSection, index: number): ParseResult {
   return { kind: 'refused', refusal: { reason: 'invalidRecord', section, recordNumber: index + 1 } };
 }
 
-function refuseIssue(path: PropertyKey[]): ParseResult {
-  const recordPath = recordPathSchema.safeParse(path).data;
-  if (recordPath) return refuseRecord(recordPath[0], recordPath[1]);
-  return { kind: 'refused', refusal: { reason: 'invalidField', fieldName: String(path[0]) } };
+function listChildren(value: unknown): unknown[] {
+  return typeof value === 'object' && value !== null ? Object.values(value) : [];
 }
 
 function exceedsDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
   return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
+}
+
+/** Records lie two levels deep: in a list, in the file's object. */
+function* isTooDeep(json: unknown): Steps<boolean> {
+  const records = listChildren(json).flatMap(listChildren);
+  const isRecordTooDeep = (record: unknown) => exceedsDepth(record, MAX_IMPORT_NESTING_DEPTH - 2);
+  return (yield* mapInSteps(records, isRecordTooDeep, RECORDS_PER_DEPTH_CHECK)).includes(true);
+}
+
+/** Stops at the first invalid value, whose index is then the length of the result. */
+function* parseUntilInvalid<Item>(values: unknown[], schema: z.ZodType<Item>): Steps<Item[]> {
+  const items: Item[] = [];
+  for (const value of values) {
+    const result = schema.safeParse(value);
+    if (!result.success) break;
+    items.push(result.data);
+    yield;
+  }
+  return items;
 }
 
 /** Returns the index of the first record that repeats an id or belongs to no property, or -1. */
@@ -43,47 +61,48 @@ function findInconsistentIndex(records: NotebookRecords, section: RecordSection)
   });
 }
 
-function toParsedExport(file: z.output<typeof exportSchema>): ParsedExport {
-  const { exportedAt, partNumber, partCount, settings, properties, notes, photos, publicData } = file;
+function* validateRecords(file: z.output<typeof exportSchema>): Steps<ParseResult> {
+  const photos = yield* parseUntilInvalid(file.photos, exportedPhotoSchema);
+  const records: NotebookRecords = {
+    settings: file.settings,
+    properties: yield* parseUntilInvalid(file.properties, propertySchema),
+    notes: yield* parseUntilInvalid(file.notes, noteSchema),
+    publicData: yield* parseUntilInvalid(file.publicData, publicDataSchema),
+    photos: yield* mapInSteps(photos, (photo) => omit(photo, ['base64'])),
+  };
+  for (const section of RECORD_SECTIONS) {
+    const validCount = records[section].length;
+    if (validCount < file[section].length) return refuseRecord(section, validCount);
+    const index = findInconsistentIndex(records, section);
+    if (index !== -1) return refuseRecord(section, index);
+  }
+
+  const { exportedAt, partNumber, partCount } = file;
+  const photoContents = new Map(photos.flatMap(({ id, base64 }) => (base64 === null ? [] : [[id, base64]])));
+  const unreadableRecordCount = file.unreadableRecords.length;
   return {
-    exportedAt,
-    partNumber,
-    partCount,
-    records: {
-      settings,
-      properties,
-      notes,
-      publicData,
-      photos: photos.map((photo) => omit(photo, ['base64'])),
-    },
-    photoContents: new Map(photos.flatMap(({ id, base64 }) => (base64 === null ? [] : [[id, base64]]))),
-    unreadableRecordCount: file.unreadableRecords.length,
+    kind: 'parsed',
+    parsed: { exportedAt, partNumber, partCount, records, photoContents, unreadableRecordCount },
   };
 }
 
-function validateRecords(json: unknown): ParseResult {
-  const result = exportSchema.safeParse(json);
-  if (!result.success) return refuseIssue(result.error.issues[0]?.path ?? []);
-
-  const parsed = toParsedExport(result.data);
-  for (const section of RECORD_SECTIONS) {
-    const index = findInconsistentIndex(parsed.records, section);
-    if (index !== -1) return refuseRecord(section, index);
-  }
-  return { kind: 'parsed', parsed };
-}
-
-function validateJson(json: unknown): ParseResult {
-  if (exceedsDepth(json, MAX_IMPORT_NESTING_DEPTH)) return refuseFile('tooDeep');
+function* validateJson(json: unknown): Steps<ParseResult> {
+  if (yield* isTooDeep(json)) return refuseFile('tooDeep');
 
   const identity = identitySchema.safeParse(json).data;
   if (!identity) return refuseFile('notAnExport');
   if (identity.formatVersion > FORMAT_VERSION) return refuseFile('newerVersion');
   if (identity.appName.normalize() !== APP_NAME) return refuseFile('wrongEncoding');
-  return validateRecords(json);
+
+  const file = exportSchema.safeParse(json);
+  if (file.success) return yield* validateRecords(file.data);
+  return {
+    kind: 'refused',
+    refusal: { reason: 'invalidField', fieldName: String(file.error.issues[0]?.path[0]) },
+  };
 }
 
-export function parseExport(fileText: string): ParseResult {
+function* parseText(fileText: string): Steps<ParseResult> {
   // trim() also removes a byte order mark, which JSON.parse rejects.
   const text = fileText.trim();
   if (text === '') return refuseFile('empty');
@@ -99,5 +118,10 @@ export function parseExport(fileText: string): ParseResult {
     if (error instanceof RangeError) return refuseFile('tooDeep');
     return refuseFile(text.startsWith('{') && !text.endsWith('}') ? 'truncated' : 'invalidSyntax');
   }
-  return validateJson(json);
+  yield;
+  return yield* validateJson(json);
+}
+
+export function parseExport(fileText: string): Promise<ParseResult> {
+  return runInSlices(parseText(fileText));
 }

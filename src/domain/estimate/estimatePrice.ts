@@ -1,10 +1,11 @@
 import { clamp } from 'es-toolkit';
 import type { MarketSubject, PriceClass, PriceEstimate, SalesData } from '../../types/market.types';
+import { mapInSteps, runInSlices, type Steps } from '../../utils/timeSlices';
 import { getQuarterIndex, toQuarterIndex } from '../market/quarter';
 import { selectWindowSales } from '../market/salesWindow';
 import { fitPriceModel, predictPrice, type PriceModel } from './priceModel';
 import { calculateErrorBound, type HoldoutError, measureHoldoutErrors } from './priceRange';
-import { createSoldUnit, createSubjectUnit, type SoldUnit, type Unit } from './unit';
+import { createSoldUnit, createSubjectUnit, type SoldUnit, type Unit, UNITS_PER_STEP } from './unit';
 
 export const MIN_ESTIMATE_SALE_COUNT = 30;
 
@@ -26,12 +27,16 @@ interface Estimator {
   holdoutErrors: HoldoutError[];
 }
 
-const estimatorCache = new WeakMap<SalesData, Estimator | null>();
+const estimatorCache = new WeakMap<SalesData, Promise<Estimator | null>>();
 
 /** What `subject` would sell for in the quarter of `today`, with an 80% range. */
-export function estimatePrice(salesData: SalesData, subject: MarketSubject, today: Date): PriceEstimate {
-  if (!estimatorCache.has(salesData)) estimatorCache.set(salesData, createEstimator(salesData));
-  const estimator = estimatorCache.get(salesData);
+export async function estimatePrice(
+  salesData: SalesData,
+  subject: MarketSubject,
+  today: Date,
+): Promise<PriceEstimate> {
+  if (!estimatorCache.has(salesData)) estimatorCache.set(salesData, runInSlices(createEstimator(salesData)));
+  const estimator = await estimatorCache.get(salesData);
   if (!estimator) return { kind: 'tooFewSales' };
 
   const { priceClass, latestQuarterIndex, units, model, holdoutErrors } = estimator;
@@ -50,17 +55,17 @@ export function estimatePrice(salesData: SalesData, subject: MarketSubject, toda
   };
 }
 
-function createEstimator(salesData: SalesData): Estimator | null {
+function* createEstimator(salesData: SalesData): Steps<Estimator | null> {
   if (salesData.latestQuarter === null) return null;
   for (const priceClass of PRICE_CLASSES_BY_PREFERENCE) {
-    const units = selectWindowSales(salesData, priceClass).map(createSoldUnit);
+    const units = yield* mapInSteps(selectWindowSales(salesData, priceClass), createSoldUnit, UNITS_PER_STEP);
     if (units.length < MIN_ESTIMATE_SALE_COUNT) continue;
     return {
       priceClass,
       latestQuarterIndex: toQuarterIndex(salesData.latestQuarter),
       units,
-      model: fitPriceModel(units),
-      holdoutErrors: measureHoldoutErrors(units),
+      model: yield* fitPriceModel(units),
+      holdoutErrors: yield* measureHoldoutErrors(units),
     };
   }
   return null;

@@ -1,8 +1,9 @@
 import { clamp, meanBy, sumBy } from 'es-toolkit';
 import { CholeskyDecomposition, Matrix, WrapperMatrix1D } from 'ml-matrix';
+import { mapInSteps, type Steps } from '../../utils/timeSlices';
 import { getGroupKey, type Grouping, GROUPINGS } from './peerGroups';
 import { calculateTermValues, TERM_PENALTIES } from './priceTerms';
-import type { SoldUnit, Unit } from './unit';
+import { type SoldUnit, type Unit, UNITS_PER_STEP } from './unit';
 
 const FIT_ROUND_COUNT = 6;
 /** Huber threshold: a sale further than about 15% from the model pulls it no harder than one at 15%. */
@@ -39,18 +40,18 @@ export interface Prediction {
 }
 
 /** Backfitting: the curve and the premiums take turns to absorb the residuals that the others leave. */
-export function fitPriceModel(units: SoldUnit[]): PriceModel {
+export function* fitPriceModel(units: SoldUnit[]): Steps<PriceModel> {
   const referenceQuarterIndex = meanBy(units, (unit) => unit.quarterIndex);
   const baseLevel = meanBy(units, (unit) => unit.logUnitPrice);
   const observations = units.map((unit) => ({ unit, residual: unit.logUnitPrice - baseLevel }));
-  const groupTables = GROUPINGS.map((grouping) => createGroupTable(grouping, observations));
-  const curve = createCurve(units, referenceQuarterIndex);
+  const groupTables = yield* mapInSteps(GROUPINGS, (grouping) => createGroupTable(grouping, observations));
+  const curve = yield* createCurve(units, referenceQuarterIndex);
 
   // The curve starts without the Huber threshold, because at first most sales are far from it.
-  updateCurve(curve, observations, Infinity);
+  yield* updateCurve(curve, observations, Infinity);
   for (let round = 0; round < FIT_ROUND_COUNT; round++) {
-    groupTables.forEach(updatePremiums);
-    updateCurve(curve, observations, MAX_RESIDUAL);
+    yield* mapInSteps(groupTables, updatePremiums);
+    yield* updateCurve(curve, observations, MAX_RESIDUAL);
   }
   return { referenceQuarterIndex, baseLevel, coefficients: curve.coefficients, groupTables };
 }
@@ -77,10 +78,12 @@ interface Curve {
   coefficients: Matrix;
 }
 
-function createCurve(units: SoldUnit[], referenceQuarterIndex: number): Curve {
+function* createCurve(units: SoldUnit[], referenceQuarterIndex: number): Steps<Curve> {
   const termValues = new Matrix(TERM_PENALTIES.length, units.length);
-  units.forEach((unit, index) =>
-    termValues.setColumn(index, calculateTermValues(unit, referenceQuarterIndex)),
+  yield* mapInSteps(
+    units,
+    (unit, index) => termValues.setColumn(index, calculateTermValues(unit, referenceQuarterIndex)),
+    UNITS_PER_STEP,
   );
   return {
     termValues,
@@ -90,7 +93,7 @@ function createCurve(units: SoldUnit[], referenceQuarterIndex: number): Curve {
 }
 
 /** One ridge regression on the clamped residuals, whose result moves from the residuals into the curve. */
-function updateCurve(curve: Curve, observations: Observation[], maxResidual: number): void {
+function* updateCurve(curve: Curve, observations: Observation[], maxResidual: number): Steps<void> {
   const residuals = observations.map(({ residual }) => clamp(residual, -maxResidual, maxResidual));
   const penalties = curve.coefficients.clone().mulColumnVector(TERM_PENALTIES);
   const gradient = curve.termValues
@@ -98,11 +101,13 @@ function updateCurve(curve: Curve, observations: Observation[], maxResidual: num
     .sub(penalties);
   const step = curve.solver.solve(gradient);
   curve.coefficients.add(step);
+  yield;
 
   const priceChanges = step.transposeMultiply(curve.termValues);
   observations.forEach((observation, index) => {
     observation.residual -= priceChanges.get(0, index);
   });
+  yield;
 }
 
 function createGroupTable(grouping: Grouping, observations: Observation[]): GroupTable {

@@ -1,7 +1,8 @@
-import { percentile } from 'es-toolkit';
+import { groupBy, percentile } from 'es-toolkit';
+import { mapInSteps, type Steps } from '../../utils/timeSlices';
 import { calculateUnitDistance } from '../market/similarity';
 import { fitPriceModel, predictPrice } from './priceModel';
-import type { SoldUnit, Unit } from './unit';
+import { type SoldUnit, type Unit, UNITS_PER_STEP } from './unit';
 
 /**
  * Above the range's 80%, because the held-out sales directly follow the fitted ones, whereas today is two or
@@ -19,14 +20,16 @@ export interface HoldoutError {
 }
 
 /** Fits a second model to the older sales and measures its errors on the newest, which it has not seen. */
-export function measureHoldoutErrors(units: SoldUnit[]): HoldoutError[] {
-  const oldestFirst = [...units].sort((a, b) => a.quarterIndex - b.quarterIndex);
+export function* measureHoldoutErrors(units: SoldUnit[]): Steps<HoldoutError[]> {
+  // Integer keys enumerate in ascending order. Sorting would be the longest step of the estimate.
+  const oldestFirst = Object.values(groupBy(units, (unit) => unit.quarterIndex)).flat();
   const trainingCount = Math.round(units.length * (1 - HOLDOUT_SHARE));
-  const model = fitPriceModel(oldestFirst.slice(0, trainingCount));
-  return oldestFirst.slice(trainingCount).map((unit) => {
+  const model = yield* fitPriceModel(oldestFirst.slice(0, trainingCount));
+  const measureError = (unit: SoldUnit): HoldoutError => {
     const { logUnitPrice, errorScale } = predictPrice(model, unit);
     return { unit, scaledError: Math.abs(logUnitPrice - unit.logUnitPrice) / errorScale };
-  });
+  };
+  return yield* mapInSteps(oldestFirst.slice(trainingCount), measureError, UNITS_PER_STEP);
 }
 
 /** The scaled error that 80% of today's sales like `unit` are expected to stay within. */

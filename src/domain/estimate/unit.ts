@@ -21,6 +21,9 @@ export interface SoldUnit extends Unit {
   logUnitPrice: number;
 }
 
+/** For `mapInSteps`: a few milliseconds of work on Hermes. */
+export const UNITS_PER_STEP = 200;
+
 /** Class 02 appears to round the listed area up to a multiple of 5 m², which adds 2.5 m² on average. */
 const BROKER_AREA_OFFSET_M2 = 2.5;
 /** Class 01 appears to give the registered inner area, which excludes the walls that a listing includes. */

@@ -10,22 +10,25 @@ function summarizeSales(sales, latestQuarter = '2026Q1') {
 }
 
 describe('the median', () => {
-  it('is the middle unit price of five comparables', () => {
+  it('is the middle unit price of five comparables', async () => {
     const sales = [90, 30, 40, 50, 35].map((millions) => buildSale({ priceYen: millions * 1e6, areaM2: 50 }));
-    expect(summarizeSales(sales).medianUnitPriceYen).toBe(800_000);
+    expect((await summarizeSales(sales)).medianUnitPriceYen).toBe(800_000);
   });
 
-  it('is the rounded mean of the middle two in an even count', () => {
+  it('is the rounded mean of the middle two in an even count', async () => {
     const sales = [...buildSales(3, { priceYen: 49_000_000 }), ...buildSales(3, { priceYen: 50_000_000 })];
-    expect(summarizeSales(sales).medianUnitPriceYen).toBe(707_143);
+    expect((await summarizeSales(sales)).medianUnitPriceYen).toBe(707_143);
   });
 
-  it('is null with four comparables', () => {
-    expect(summarizeSales(buildSales(4))).toMatchObject({ medianUnitPriceYen: null, comparableCount: 4 });
+  it('is null with four comparables', async () => {
+    expect(await summarizeSales(buildSales(4))).toMatchObject({
+      medianUnitPriceYen: null,
+      comparableCount: 4,
+    });
   });
 
-  it('is null when nothing is published', () => {
-    expect(summarizeSales([], null)).toEqual({
+  it('is null when nothing is published', async () => {
+    expect(await summarizeSales([], null)).toEqual({
       medianUnitPriceYen: null,
       comparableCount: 0,
       priceClass: null,
@@ -42,53 +45,55 @@ describe('comparables', () => {
     [1995, 1],
     [2015, 1],
     [2016, 0],
-  ])('counts a sale built in %i %i times for a unit built in 2005', (builtYear, expectedCount) => {
-    expect(summarizeSales([buildSale({ builtYear })]).comparableCount).toBe(expectedCount);
+  ])('counts a sale built in %i %i times for a unit built in 2005', async (builtYear, expectedCount) => {
+    expect((await summarizeSales([buildSale({ builtYear })])).comparableCount).toBe(expectedCount);
   });
 
   it.each([
     ['2024Q1', 0],
     ['2024Q2', 1],
-  ])('counts a sale of %s %i times when 2026Q1 is the latest quarter', (quarter, expectedCount) => {
-    expect(summarizeSales([buildSale({ quarter })]).comparableCount).toBe(expectedCount);
+  ])('counts a sale of %s %i times when 2026Q1 is the latest quarter', async (quarter, expectedCount) => {
+    expect((await summarizeSales([buildSale({ quarter })])).comparableCount).toBe(expectedCount);
   });
 
-  it('uses class 02 alone when it has five', () => {
+  it('uses class 02 alone when it has five', async () => {
     const sales = [...buildSales(5), ...buildSales(9, { priceClass: '01', priceYen: 70_000_000 })];
-    expect(summarizeSales(sales)).toMatchObject({
+    expect(await summarizeSales(sales)).toMatchObject({
       priceClass: '02',
       comparableCount: 5,
       medianUnitPriceYen: 800_000,
     });
   });
 
-  it('uses class 01 alone when class 02 has four', () => {
+  it('uses class 01 alone when class 02 has four', async () => {
     const sales = [...buildSales(4), ...buildSales(5, { priceClass: '01', priceYen: 70_000_000 })];
-    expect(summarizeSales(sales)).toMatchObject({
+    expect(await summarizeSales(sales)).toMatchObject({
       priceClass: '01',
       comparableCount: 5,
       medianUnitPriceYen: 1_000_000,
     });
   });
 
-  it('does not pool the classes to reach five', () => {
+  it('does not pool the classes to reach five', async () => {
     const sales = [...buildSales(4), ...buildSales(3, { priceClass: '01' })];
-    expect(summarizeSales(sales)).toMatchObject({ comparableCount: 4, medianUnitPriceYen: null });
+    expect(await summarizeSales(sales)).toMatchObject({ comparableCount: 4, medianUnitPriceYen: null });
   });
 });
 
-it('leaves a gap in the trend for a quarter without comparables', () => {
+it('leaves a gap in the trend for a quarter without comparables', async () => {
   const sales = [buildSale({ quarter: '2025Q3', priceYen: 49_000_000 }), buildSale()];
-  expect(summarizeSales(sales).trend.slice(-3)).toEqual([
+  expect((await summarizeSales(sales)).trend.slice(-3)).toEqual([
     { quarter: '2025Q3', medianUnitPriceYen: 700_000 },
     { quarter: '2025Q4', medianUnitPriceYen: null },
     { quarter: '2026Q1', medianUnitPriceYen: 800_000 },
   ]);
 });
 
-it('keeps the three closest sales', () => {
+it('keeps the three closest sales', async () => {
   const sales = [2010, 2005, 1999, 2003, 2006].map((builtYear) => buildSale({ builtYear }));
-  expect(summarizeSales(sales).closestSales.map((sale) => sale.builtYear)).toEqual([2005, 2006, 2003]);
+  expect((await summarizeSales(sales)).closestSales.map((sale) => sale.builtYear)).toEqual([
+    2005, 2006, 2003,
+  ]);
 });
 
 describe('getMarketKey', () => {

@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { MarketSubject, MarketSummary, Sale, SalesData, TrendPoint } from '../../types/market.types';
 import type { Property } from '../../types/property.types';
+import { runInSlices, type Steps } from '../../utils/timeSlices';
 import { estimatePrice } from '../estimate/estimatePrice';
 import { calculateMedianUnitPriceYen, MIN_COMPARABLE_COUNT, selectComparables } from './comparables';
 import { getWindowQuarters } from './salesWindow';
@@ -15,16 +16,26 @@ export function getMarketKey(property: MarketSubject & Pick<Property, 'municipal
 }
 
 /** The price model is fitted once per `salesData` object, so pass the same object for each property. */
-export function summarizeMarket(salesData: SalesData, subject: MarketSubject, today: Date): MarketSummary {
+export async function summarizeMarket(
+  salesData: SalesData,
+  subject: MarketSubject,
+  today: Date,
+): Promise<MarketSummary> {
+  const estimate = await estimatePrice(salesData, subject, today);
+  return { ...(await runInSlices(summarizeComparables(salesData, subject))), estimate };
+}
+
+function* summarizeComparables(
+  salesData: SalesData,
+  subject: MarketSubject,
+): Steps<Omit<MarketSummary, 'estimate'>> {
   const { priceClass, sales } = selectComparables(salesData, subject.builtYear);
-  return {
-    medianUnitPriceYen: sales.length >= MIN_COMPARABLE_COUNT ? calculateMedianUnitPriceYen(sales) : null,
-    comparableCount: sales.length,
-    priceClass,
-    trend: calculateTrend(sales, getWindowQuarters(salesData.latestQuarter)),
-    estimate: estimatePrice(salesData, subject, today),
-    closestSales: sortBySimilarity(sales, subject).slice(0, CLOSEST_SALE_COUNT),
-  };
+  const medianUnitPriceYen = sales.length >= MIN_COMPARABLE_COUNT ? calculateMedianUnitPriceYen(sales) : null;
+  yield;
+  const trend = calculateTrend(sales, getWindowQuarters(salesData.latestQuarter));
+  yield;
+  const closestSales = sortBySimilarity(sales, subject).slice(0, CLOSEST_SALE_COUNT);
+  return { medianUnitPriceYen, comparableCount: sales.length, priceClass, trend, closestSales };
 }
 
 function calculateTrend(sales: Sale[], quarters: string[]): TrendPoint[] {
