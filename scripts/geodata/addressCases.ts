@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const addressCaseSchema = z.object({ input: z.string(), municipalityCode: z.string(), town: z.string() });
 
-export type AddressCase = z.infer<typeof addressCaseSchema>;
+type AddressCase = z.infer<typeof addressCaseSchema>;
 
 export function parseAddressCases(csvText: string): AddressCase[] {
   const rows = Papa.parse(csvText, { header: true, skipEmptyLines: true }).data;

@@ -50,7 +50,7 @@ function parseArchive(archive: Uint8Array, archiveName: string): TownRow[] {
   }
 }
 
-export function listMissingArchives(directory: string): string[] {
+function listMissingArchives(directory: string): string[] {
   return ARCHIVE_NAMES.filter((archiveName) => !existsSync(join(directory, archiveName)));
 }
 

@@ -4,7 +4,7 @@ import type { ListingClient } from '../../src/types/listing.types';
 import type { HazardQuery, PublicDataClient } from '../../src/types/publicData.types';
 import { PublicDataError } from '../../src/utils/errors';
 
-export interface LiveCheckContext {
+interface LiveCheckContext {
   publicDataClient: PublicDataClient;
   listingClient: ListingClient;
   apiKey: string;
@@ -12,7 +12,7 @@ export interface LiveCheckContext {
   today: Date;
 }
 
-export interface LiveCheckResult {
+interface LiveCheckResult {
   name: string;
   isPassed: boolean;
   detail: string;

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from '../types/device.types';
-import { runWrite } from './storageErrors';
+import { runNativeWrite } from './storageErrors';
 
 /** Names the SQLite file on the phone: changing it hides every existing notebook. */
 const DATABASE_NAME = 'notebook';
@@ -10,7 +10,8 @@ export function createKeyValueStorage(): KeyValueStorage {
   return {
     getAllKeys: () => storage.getAllKeys(),
     getMany: (keys) => storage.getMany(keys),
-    setMany: (entries) => runWrite(`keys=${Object.keys(entries).join()}`, () => storage.setMany(entries)),
-    removeMany: (keys) => runWrite(`keys=${keys.join()}`, () => storage.removeMany(keys)),
+    setMany: (entries) =>
+      runNativeWrite(`keys=${Object.keys(entries).join()}`, () => storage.setMany(entries)),
+    removeMany: (keys) => runNativeWrite(`keys=${keys.join()}`, () => storage.removeMany(keys)),
   };
 }

@@ -10,7 +10,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import type { PhotoFiles } from '../types/device.types';
-import { runWrite } from './storageErrors';
+import { runNativeWrite } from './storageErrors';
 import { getTemporaryPath } from './temporaryFiles';
 
 const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/photos`;
@@ -44,7 +44,9 @@ export const photoFiles: PhotoFiles = {
 
   // The library strips `file://` but does not percent-decode.
   moveFile: (sourceUri, fileName) =>
-    runWrite(`fileName=${fileName}`, () => replaceFile(decodeURIComponent(sourceUri), getPath(fileName))),
+    runNativeWrite(`fileName=${fileName}`, () =>
+      replaceFile(decodeURIComponent(sourceUri), getPath(fileName)),
+    ),
 
   async readBase64(fileName) {
     const path = getPath(fileName);
@@ -58,12 +60,12 @@ export const photoFiles: PhotoFiles = {
 
   // A write that fails midway must not leave a truncated file under the photo's name.
   writeBase64: (fileName, base64) =>
-    runWrite(`fileName=${fileName}`, async () => {
+    runNativeWrite(`fileName=${fileName}`, async () => {
       const destinationPath = getPath(fileName);
       const temporaryPath = getTemporaryPath(fileName);
       await writeFile(temporaryPath, base64, 'base64');
       await replaceFile(temporaryPath, destinationPath);
     }),
 
-  deleteFile: (fileName) => runWrite(`fileName=${fileName}`, () => deleteIfPresent(getPath(fileName))),
+  deleteFile: (fileName) => runNativeWrite(`fileName=${fileName}`, () => deleteIfPresent(getPath(fileName))),
 };

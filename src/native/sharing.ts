@@ -2,7 +2,7 @@ import { writeFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import Share, { type ShareOptions } from 'react-native-share';
 import type { ShareOutcome, Sharing } from '../types/device.types';
-import { runWrite } from './storageErrors';
+import { runNativeWrite } from './storageErrors';
 import { getTemporaryPath } from './temporaryFiles';
 
 // Built into Hermes, but absent from React Native's type declarations.
@@ -26,7 +26,7 @@ export const sharing: Sharing = {
   // The file outlives the call, because on Android the receiving app reads it later.
   async shareFile({ fileName, mimeType, text }) {
     const path = getTemporaryPath(fileName);
-    await runWrite(`fileName=${fileName}`, () => writeFile(path, encodeBase64(text), 'base64'));
+    await runNativeWrite(`fileName=${fileName}`, () => writeFile(path, encodeBase64(text), 'base64'));
     return openShareSheet({ url: `file://${encodeURI(path)}`, type: mimeType });
   },
 };

@@ -12,7 +12,7 @@ export async function isDiskFull(): Promise<boolean> {
 }
 
 /** Converts a failure of `write` to `StorageError`. `target` names the file or keys in its message. */
-export async function runWrite(target: string, write: () => Promise<void>): Promise<void> {
+export async function runNativeWrite(target: string, write: () => Promise<void>): Promise<void> {
   try {
     await write();
   } catch (error) {

@@ -9,7 +9,7 @@ import type { Photo } from '../types/property.types';
 import type { Scores } from '../types/score.types';
 import type { Services } from '../types/services.types';
 
-export interface ExportOptions {
+interface ExportOptions {
   notices: string[];
   maxFileByteCount?: number;
 }

@@ -5,7 +5,7 @@ import type { ParseResult, RefusedFile, ValidatedFile } from '../types/backup.ty
 import type { PickedDocument } from '../types/device.types';
 import type { NotebookActions } from '../types/stores.types';
 
-export interface ValidationResult {
+interface ValidationResult {
   /** Oldest export first, each in part order. */
   files: ValidatedFile[];
   refusedFiles: RefusedFile[];

@@ -23,10 +23,7 @@ export interface LoadOutcome<Value> {
   failure: RequestFailure | null;
 }
 
-export type LoadEntry<Value> = (
-  request: CachedRequest<Value>,
-  policy: CachePolicy,
-) => Promise<LoadOutcome<Value>>;
+type LoadEntry<Value> = (request: CachedRequest<Value>, policy: CachePolicy) => Promise<LoadOutcome<Value>>;
 
 /** Loads from `table`, else from the ministry. Concurrent loads of one key share a request. */
 export function createEntryLoader<Value>(

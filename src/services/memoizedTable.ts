@@ -1,6 +1,6 @@
 import type { CacheEntry, CacheTable } from '../types/propertyStore.types';
 
-export interface MemoizedTable<Value> extends CacheTable<Value> {
+interface MemoizedTable<Value> extends CacheTable<Value> {
   retainEntries: (cacheKeys: Set<string>) => void;
 }
 

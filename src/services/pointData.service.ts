@@ -17,7 +17,7 @@ import { type CachedRequest, type CachePolicy, createEntryLoader, type LoadOutco
 type HazardEntry = CacheEntry<HazardResult>;
 
 /** Every method takes a property that has coordinates. */
-export interface PointDataService {
+interface PointDataService {
   loadZoning: (property: Property, policy: CachePolicy) => Promise<LoadOutcome<ZoningReading>>;
   loadHazard: (
     property: Property,

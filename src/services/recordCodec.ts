@@ -43,7 +43,7 @@ export const SETTINGS_KIND: RecordKind<Settings> = {
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown().optional() });
 
-export type DecodeResult<Data> = { data: Data } | { failure: 'corrupt' | 'newerVersion' };
+type DecodeResult<Data> = { data: Data } | { failure: 'corrupt' | 'newerVersion' };
 
 export function encodeValue(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });

@@ -9,7 +9,7 @@ import type { Services } from '../types/services.types';
 import type { Notebook } from '../types/stores.types';
 import { type CachePolicy, createEntryLoader, type LoadOutcome } from './cachedRequests';
 
-export interface SalesService {
+interface SalesService {
   /** One failed year fails the whole load; a smaller sample would shift the median silently. */
   loadSales: (municipalityCode: string, policy: CachePolicy) => Promise<LoadOutcome<SalesData>>;
   readSales: (municipalityCode: string, years: number[]) => Promise<SalesData | null>;

@@ -6,7 +6,7 @@ import { StorageError } from '../utils/errors';
 /** Below SQLite's limit of 999 variables in a statement on older Android versions. */
 export const KEYS_PER_BATCH = 250;
 
-async function runWrite(operationName: string, write: () => Promise<void>): Promise<void> {
+async function wrapWriteErrors(operationName: string, write: () => Promise<void>): Promise<void> {
   try {
     await write();
   } catch (error) {
@@ -25,7 +25,7 @@ export async function writeValues(storage: KeyValueStorage, entries: [string, st
       );
     }
   }
-  await runWrite('setMany', () => storage.setMany(Object.fromEntries(entries)));
+  await wrapWriteErrors('setMany', () => storage.setMany(Object.fromEntries(entries)));
 }
 
 /** Removes the stored keys that `selectKeys` returns, in that order. */
@@ -33,7 +33,7 @@ export function removeValues(
   storage: KeyValueStorage,
   selectKeys: (storedKeys: string[]) => string[],
 ): Promise<void> {
-  return runWrite('removeMany', async () => {
+  return wrapWriteErrors('removeMany', async () => {
     const keys = selectKeys(await storage.getAllKeys());
     for (const batch of chunk(keys, KEYS_PER_BATCH)) await storage.removeMany(batch);
   });

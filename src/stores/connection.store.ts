@@ -4,7 +4,7 @@ import type { Services } from '../types/services.types';
 import type { ConnectionState, PublicDataActions } from '../types/stores.types';
 import { PublicDataError } from '../utils/errors';
 
-export interface Connection extends RequestGate, Pick<PublicDataActions, 'saveApiKey' | 'deleteApiKey'> {
+interface Connection extends RequestGate, Pick<PublicDataActions, 'saveApiKey' | 'deleteApiKey'> {
   store: StoreApi<ConnectionState>;
   loadApiKey: () => Promise<void>;
   /** While disabled, no request is sent or repeated. */

@@ -1,5 +1,4 @@
-export type PublicDataFailure =
-  'unreachable' | 'timeout' | 'keyRejected' | 'refused' | 'malformed' | 'tooLarge';
+type PublicDataFailure = 'unreachable' | 'timeout' | 'keyRejected' | 'refused' | 'malformed' | 'tooLarge';
 
 /** Carries no `cause`, because an HTTP client's error holds the request headers and thus the API key. */
 export class PublicDataError extends Error {
@@ -12,7 +11,7 @@ export class PublicDataError extends Error {
   }
 }
 
-export type StorageFailure = 'diskFull' | 'writeFailed';
+type StorageFailure = 'diskFull' | 'writeFailed';
 
 export class StorageError extends Error {
   constructor(

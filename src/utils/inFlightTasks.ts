@@ -1,4 +1,4 @@
-export interface InFlightTasks<Result> {
+interface InFlightTasks<Result> {
   getTask: (key: string) => Promise<Result> | undefined;
   /** Starts `task` unless one with the same key is running, whose result is then shared. */
   runTask: (key: string, task: () => Promise<Result>) => Promise<Result>;

@@ -52,7 +52,7 @@ export function createFakeConnectivity(isOnline = true) {
   };
 }
 
-export function createFakeAppLifecycle() {
+function createFakeAppLifecycle() {
   const listeners = createListenerSet();
   return { subscribeToForeground: listeners.subscribe, enterForeground: listeners.notify };
 }

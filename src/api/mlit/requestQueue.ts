@@ -7,7 +7,7 @@ const PRIORITIES = { low: 0, normal: 1, pause: 2 };
 
 export type RequestPriority = 'low' | 'normal';
 
-export interface RequestQueue {
+interface RequestQueue {
   schedule: <Result>(sendRequest: () => Promise<Result>, priority: RequestPriority) => Promise<Result>;
   /** Starts no request for `durationMs`. */
   pause: (durationMs: number) => void;
@@ -18,8 +18,8 @@ export interface RequestQueue {
  * which lets two requests start together, and it stalls when the clock is set back.
  */
 export function createRequestQueue(intervalMs: number): RequestQueue {
-  const requests = new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS });
-  const starts = new PQueue({ concurrency: 1 });
+  const concurrencyQueue = new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS });
+  const startQueue = new PQueue({ concurrency: 1 });
 
   function waitForStart(priority: number): Promise<void> {
     return new Promise((resolve) => {
@@ -27,7 +27,7 @@ export function createRequestQueue(intervalMs: number): RequestQueue {
         resolve();
         return delay(intervalMs);
       };
-      void starts.add(holdInterval, { priority });
+      void startQueue.add(holdInterval, { priority });
     });
   }
 
@@ -35,12 +35,15 @@ export function createRequestQueue(intervalMs: number): RequestQueue {
     schedule(sendRequest, priorityName) {
       const priority = PRIORITIES[priorityName];
       // `throwOnTimeout` selects the overload whose result excludes `void`.
-      return requests.add(() => waitForStart(priority).then(sendRequest), { priority, throwOnTimeout: true });
+      return concurrencyQueue.add(() => waitForStart(priority).then(sendRequest), {
+        priority,
+        throwOnTimeout: true,
+      });
     },
     pause(durationMs) {
       // The delay starts now, so that the pauses of several throttled requests overlap and do not add up.
       const resumption = delay(durationMs);
-      void starts.add(() => resumption, { priority: PRIORITIES.pause });
+      void startQueue.add(() => resumption, { priority: PRIORITIES.pause });
     },
   };
 }

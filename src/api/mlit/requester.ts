@@ -16,7 +16,7 @@ export interface RequesterOptions extends TransportOptions {
   retryDelayMs: number;
 }
 
-export type Requester = (request: MinistryRequest, priority?: RequestPriority) => Promise<MinistryResponse>;
+type Requester = (request: MinistryRequest, priority?: RequestPriority) => Promise<MinistryResponse>;
 
 /** The ministry's gateway answers 403 to an exhausted quota. */
 function isThrottled(status: number): boolean {

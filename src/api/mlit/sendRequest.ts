@@ -1,8 +1,8 @@
 import axios from 'axios';
 import type { AxiosAdapter, AxiosResponse } from 'axios';
-import { z } from 'zod';
 import { MAX_MINISTRY_BODY_LENGTH } from '../../config/limits';
 import { PublicDataError } from '../../utils/errors';
+import { getFinalUrl } from '../finalUrl';
 import { API_KEY_HEADER, ENDPOINTS } from './endpoints';
 import type { EndpointName } from './endpoints';
 
@@ -27,7 +27,6 @@ export interface MinistryResponse {
 }
 
 const HEADER_VALUE_PATTERN = /^[!-~]+$/;
-const xhrSchema = z.object({ responseURL: z.string().min(1) });
 
 function convertTransportError(error: unknown, endpoint: EndpointName, timeoutMs: number): PublicDataError {
   if (axios.isCancel(error)) {
@@ -41,8 +40,8 @@ function convertTransportError(error: unknown, endpoint: EndpointName, timeoutMs
 
 /** React Native follows redirects whatever `maxRedirects` says, so the final URL is checked as well. */
 function wasRedirectedAway(response: AxiosResponse, baseUrl: string): boolean {
-  const finalUrl = xhrSchema.safeParse(response.request).data?.responseURL;
-  return finalUrl !== undefined && !finalUrl.startsWith(`${baseUrl}/`);
+  const finalUrl = getFinalUrl(response);
+  return finalUrl !== null && !finalUrl.startsWith(`${baseUrl}/`);
 }
 
 function readResponse(

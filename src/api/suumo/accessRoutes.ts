@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-export interface StationAccess {
+interface StationAccess {
   station: string | null;
   /** `null` when the station is reached by bus or car. */
   walkMinutes: number | null;

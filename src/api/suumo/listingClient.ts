@@ -1,8 +1,8 @@
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
-import { z } from 'zod';
 import { MAX_LISTING_PAGE_BYTES } from '../../config/limits';
 import { extractListingUrl, getListingId, getSuumoPath } from '../../domain/listing/listingUrl';
 import type { ListingClient, ListingFailure, ListingResult } from '../../types/listing.types';
+import { getFinalUrl } from '../finalUrl';
 import { parseListingPage } from './parseListingPage';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -12,10 +12,7 @@ const ENDED_STATUSES = [404, 410];
 /** An ended listing may redirect to its building's page, which answers 200 and prices other units. */
 const BUILDING_PAGE_PATH = '/library/';
 
-/** React Native always follows redirects. Its XMLHttpRequest reports where they ended. */
-const redirectedRequestSchema = z.object({ responseURL: z.string().min(1) });
-
-export interface ListingClientOptions {
+interface ListingClientOptions {
   adapter?: AxiosAdapter;
   timeoutMs?: number;
 }
@@ -25,7 +22,7 @@ function createFailure(reason: ListingFailure): ListingResult {
 }
 
 function readResponse(response: AxiosResponse<unknown>, listingUrl: string): ListingResult {
-  const finalUrl = redirectedRequestSchema.safeParse(response.request).data?.responseURL ?? listingUrl;
+  const finalUrl = getFinalUrl(response) ?? listingUrl;
   const finalPath = getSuumoPath(finalUrl);
   if (finalPath === null) return createFailure('unrecognised');
   if (ENDED_STATUSES.includes(response.status) || finalPath.startsWith(BUILDING_PAGE_PATH)) {

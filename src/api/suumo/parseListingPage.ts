@@ -37,7 +37,7 @@ function readBuildingFacts(cells: DataCells): Pick<ListingFacts, 'floor' | 'tota
   const buildingText = cells.get('構造・階建て') ?? summaryBuildingText;
   const floor = parseFloorCell(cells.get('所在階') ?? summaryFloorText);
   const totalFloors = parseTotalFloorsCell(buildingText);
-  // About 0.2% of listings state a building lower than the unit's floor.
+  // Some listings state a building lower than the unit's floor.
   const isContradictory = floor !== null && totalFloors !== null && floor > totalFloors;
   return {
     floor,

@@ -16,7 +16,7 @@ function findIndexFrom(pattern: RegExp, html: string, startIndex: number): numbe
   return pattern.exec(html)?.index ?? -1;
 }
 
-/** The data tables are about a seventh of a page, and only they are tokenised. An unclosed one is omitted. */
+/** Only the data tables, a small part of a page, are tokenised. An unclosed one is omitted. */
 function sliceDataTables(html: string): string[] {
   const tables: string[] = [];
   let startIndex = findIndexFrom(DATA_TABLE_START_PATTERN, html, 0);

@@ -4,7 +4,7 @@ import type { Coordinates } from '../../types/location.types';
 const ANALYTICS_VARIABLE_PATTERN = /var\s+gapSuumoPcForKr\s*=/;
 const MAP_VARIABLE_PATTERN = /var\s+googleMapsSettings\s*=/;
 
-export interface AnalyticsValues {
+interface AnalyticsValues {
   listingTypeCode: string | null;
   municipalityCode: string | null;
 }

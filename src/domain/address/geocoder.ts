@@ -3,7 +3,7 @@ import { MAX_ADDRESS_LENGTH, MAX_TOWN_CANDIDATE_COUNT } from '../../config/limit
 import type { Geocoder, GeocodeResult, Municipality, TownMatch, TownTable } from '../../types/location.types';
 import { calculateDistanceM } from '../geo/distance';
 import { removeChome } from './districtName';
-import { keepBest, matchTown } from './matchTown';
+import { filterByMaxScore, matchTown } from './matchTown';
 import { createMunicipalityIndex } from './municipalityIndex';
 import { normalizeAddress } from './normalizeAddress';
 import { addNearbyTowns, findSimilarTowns } from './townCandidates';
@@ -32,7 +32,7 @@ function isSameTown(first: TownMatch, second: TownMatch): boolean {
  * Omitting 大字 is normal, so 河原木 remains ambiguous where 大字河原木 also exists.
  */
 function keepTypedSpelling(matches: TownMatch[], address: string): TownMatch[] {
-  return keepBest(matches, ({ town }) => {
+  return filterByMaxScore(matches, ({ town }) => {
     const name = removeChome(town);
     return [name, name.replace(/^大?字/, '')].find((spelling) => address.includes(spelling))?.length ?? 0;
   });
@@ -49,7 +49,7 @@ export function createGeocoder(townTable: TownTable): Geocoder {
     const scoredMatches = municipalities.flatMap((municipality) =>
       matchTown(getTownIndex(municipality), municipality.code, text),
     );
-    const matches = keepBest(scoredMatches, ({ quality }) => quality).map(({ match }) => match);
+    const matches = filterByMaxScore(scoredMatches, ({ quality }) => quality).map(({ match }) => match);
     if (matches.length < 2 || !isOneMunicipality(matches)) return matches;
     return uniqWith(keepTypedSpelling(matches, address), isSameTown);
   }

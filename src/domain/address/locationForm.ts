@@ -64,10 +64,10 @@ function restoreSelectedTown(geocoder: Geocoder, location: SavedLocation): TownM
 
   const result = geocoder.geocodeAddress(address);
   const candidates = result.kind === 'town' ? [] : result.candidates;
-  const namesakes = candidates.filter(
+  const sameNameMatches = candidates.filter(
     (match) => match.town === town && match.municipality.code === municipalityCode,
   );
-  return minBy(namesakes, (match) => calculateDistanceM(match, point)) ?? null;
+  return minBy(sameNameMatches, (match) => calculateDistanceM(match, point)) ?? null;
 }
 
 /** Returns values that `resolveFormLocation` turns back into the same location. */

@@ -21,7 +21,7 @@ const QUALITY = {
   exact: 4,
 };
 
-export interface ScoredMatch {
+interface ScoredMatch {
   match: TownMatch;
   quality: number;
 }
@@ -30,8 +30,7 @@ interface Occurrence extends ScoredMatch {
   length: number;
 }
 
-/** Keeps every item that has the highest score. */
-export function keepBest<Item>(items: Item[], getScore: (item: Item) => number): Item[] {
+export function filterByMaxScore<Item>(items: Item[], getScore: (item: Item) => number): Item[] {
   const bestScore = Math.max(...items.map(getScore));
   return items.filter((item) => getScore(item) === bestScore);
 }
@@ -66,7 +65,7 @@ function findLooseOccurrences(entries: TownEntry[], text: string): Occurrence[] 
 /** The longest exact spelling wins. A loose spelling is tried only when that leaves text unexplained. */
 function matchStart(townIndex: TownIndex, text: string): Occurrence[] {
   const entries = townIndex.entriesByInitial[text.charAt(0)] ?? [];
-  const exactMatches = keepBest(findExactOccurrences(entries, text), ({ length }) => length);
+  const exactMatches = filterByMaxScore(findExactOccurrences(entries, text), ({ length }) => length);
   if (exactMatches.some(({ quality }) => quality === QUALITY.exact)) return exactMatches;
 
   const exactLength = exactMatches[0]?.length ?? 0;
@@ -77,7 +76,7 @@ function matchStart(townIndex: TownIndex, text: string): Occurrence[] {
   }
 
   const looseMatches = findLooseOccurrences(entries, text).filter(({ length }) => length > exactLength);
-  return looseMatches.length > 0 ? keepBest(looseMatches, ({ length }) => length) : exactMatches;
+  return looseMatches.length > 0 ? filterByMaxScore(looseMatches, ({ length }) => length) : exactMatches;
 }
 
 /** Finds the first full town name that ends at the lot number, skipping text such as 二丁目 or 西側 before it. */

@@ -18,12 +18,12 @@ const FORMER_WARDS_BY_CODE: Record<string, string[]> = {
 };
 
 /** The municipalities that the start of an address may name, and the text after that name. */
-export interface MunicipalityMatch {
+interface MunicipalityMatch {
   municipalities: Municipality[];
   remainder: string;
 }
 
-export interface MunicipalityIndex {
+interface MunicipalityIndex {
   findByCode: (municipalityCode: string) => Municipality | null;
   /** `municipalities` is empty when `normalizedAddress` names none. */
   matchAddress: (normalizedAddress: string) => MunicipalityMatch;

@@ -12,7 +12,7 @@ import { isInJapan } from '../geo/japanBounds';
 
 /** Further from the town point, a listing's pin more probably marks the agent's office than the building. */
 const MAX_PIN_DISTANCE_M = 3_000;
-/** Real addresses lie up to 4.9 km from the point of a large 大字. */
+/** An address in a large 大字 can lie several kilometres from its town point. */
 const MAX_USER_POINT_DISTANCE_M = 5_000;
 /** Measured to the nearest town point, when only the municipality is known. */
 const MAX_MUNICIPALITY_DISTANCE_M = 10_000;
@@ -34,13 +34,13 @@ const EMPTY_LOCATION: PropertyLocation = {
   addressIssue: null,
 };
 
-export interface AddressInput {
+interface AddressInput {
   address: string;
   listingMunicipalityCode: string | null;
   selectedTown: TownMatch | null;
 }
 
-export interface LocationInput extends AddressInput {
+interface LocationInput extends AddressInput {
   userCoordinates: Coordinates | null;
   listingPin: Coordinates | null;
 }
@@ -54,7 +54,7 @@ export interface AddressArea {
   candidates: TownMatch[];
 }
 
-export interface DistantArea {
+interface DistantArea {
   areaName: string;
   distanceM: number;
 }
@@ -124,7 +124,7 @@ function selectPoint(
   }
   const { townMatch, municipality } = area;
   if (townMatch) return { lat: townMatch.lat, lon: townMatch.lon, locationPrecision: townMatch.precision };
-  // A municipality's centre is a median 1.8 km from the building: too far for hazards or zoning.
+  // A municipality's centre is too far from the building for hazards or zoning.
   return { lat: null, lon: null, locationPrecision: municipality ? 'municipality' : null };
 }
 

@@ -5,7 +5,7 @@ import type { Scores } from '../../types/score.types';
 import { FORMAT_VERSION } from '../records/recordSchemas';
 import { APP_NAME, FORMAT_NAME } from './exportFormat';
 
-export interface ExportAttachments {
+interface ExportAttachments {
   /** Base64 by photo id. */
   photoContents: Map<string, string>;
   /** By property id. */

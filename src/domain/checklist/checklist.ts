@@ -1,7 +1,7 @@
 import { CHECKLIST_TOPICS } from '../../types/checklist.types';
 import type { Checklist, ChecklistMark, ChecklistTopic } from '../../types/checklist.types';
 
-export interface MarkCounts {
+interface MarkCounts {
   goodCount: number;
   concernCount: number;
   checkedCount: number;

@@ -6,7 +6,7 @@ import type { HazardKind } from '../../types/hazard.types';
 import type { PublicData } from '../../types/publicData.types';
 import { listHazardsOfUnknownDepth } from './flags';
 
-export interface FlagText {
+interface FlagText {
   title: string;
   reason: string;
   question: string;

@@ -8,7 +8,7 @@ import { extractMapUrl, isShortLink, parseMapUrl } from './mapUrl';
 /** About 1 cm. */
 const DECIMAL_PLACES = 7;
 
-export type CoordinateInput =
+type CoordinateInput =
   { kind: 'point'; point: Coordinates } | { kind: 'refused'; reason: CoordinatesParseIssue };
 
 function checkPoint({ lat, lon }: Coordinates): CoordinateInput {

@@ -7,7 +7,7 @@ export const CELL_SIZE_M = 12;
 export const GRID_SIZE = 55;
 
 export const UNREAD_CELL = '?';
-export const NOT_COVERED_CELL = 'n';
+const NOT_COVERED_CELL = 'n';
 export const UNCLASSIFIED_CELL = 'u';
 
 /** In ascending precedence: where zones overlap, the later value wins. A digit is a level. */
@@ -21,13 +21,13 @@ export const CELL_VALUES = [
   '3',
   '4',
 ] as const;
-export type CellValue = (typeof CELL_VALUES)[number];
+type CellValue = (typeof CELL_VALUES)[number];
 
 /** A cell beside a tile edge extends to that edge, so a position is up to one diagonal from its cell's centre. */
 const NEARBY_RADIUS_CELLS = NEARBY_RADIUS_M / CELL_SIZE_M + Math.SQRT2;
 const CENTRE_INDEX = (GRID_SIZE - 1) / 2;
 
-export function getCellValue({ level, zone }: HazardReading): CellValue {
+function getCellValue({ level, zone }: HazardReading): CellValue {
   if (level !== null) return `${level}`;
   return zone.kind === 'notCovered' ? NOT_COVERED_CELL : UNCLASSIFIED_CELL;
 }

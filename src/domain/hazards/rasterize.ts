@@ -3,7 +3,7 @@ import type { GridRegion, GridSpan } from './gridLayout';
 import { GRID_SIZE } from './hazardGrid';
 
 /** The precedence of each cell of the grid. Only the cells of the region are written. */
-export interface Raster extends GridRegion {
+interface Raster extends GridRegion {
   precedences: Uint8Array;
 }
 

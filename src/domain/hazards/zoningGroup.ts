@@ -17,7 +17,7 @@ const USE_DISTRICTS = [
   { key: 'exclusiveIndustrial', name: '工業専用地域', group: 'industrial' },
 ] as const;
 
-export type UseDistrict = (typeof USE_DISTRICTS)[number];
+type UseDistrict = (typeof USE_DISTRICTS)[number];
 
 export function getUseDistrict(useDistrictId: number | null): UseDistrict | null {
   return useDistrictId === null ? null : (USE_DISTRICTS[useDistrictId - 1] ?? null);

@@ -15,7 +15,7 @@ export interface Finding {
   tone: 'neutral' | 'accent' | 'positive' | 'negative';
 }
 
-export interface FindingOptions {
+interface FindingOptions {
   now: Date;
   /** Whether a pending request can be sent. */
   canFetch: boolean;

@@ -3,7 +3,7 @@ import { findRegionCode } from './regionCodes';
 
 export type ListingUrlIssue = 'noUrl' | 'tooLong' | 'unsupportedHost' | 'notUsedCondominium';
 
-export type ListingUrlResult = { kind: 'listing'; listingUrl: string } | { kind: ListingUrlIssue };
+type ListingUrlResult = { kind: 'listing'; listingUrl: string } | { kind: ListingUrlIssue };
 
 /** SUUMO's listing type: the `bs` query parameter, and `ryoikiShuCd` in a page. */
 export const USED_CONDOMINIUM_CODE = '011';

@@ -6,7 +6,7 @@ export interface NumberRange {
 
 export const PRICE_RANGE_YEN: NumberRange = { min: 1_000_000, max: 2_000_000_000 };
 export const AREA_RANGE_M2: NumberRange = { min: 10, max: 500 };
-export const MIN_BUILT_YEAR = 1950;
+const MIN_BUILT_YEAR = 1950;
 export const MONTH_RANGE: NumberRange = { min: 1, max: 12 };
 /** Negative below ground. There is no floor 0. */
 export const FLOOR_RANGE: NumberRange = { min: -5, max: 100 };

@@ -63,9 +63,9 @@ export const FORM_ERROR_CODES = [
   'feeInvalid',
   'listingUrlInvalid',
 ] as const;
-export type FormErrorCode = (typeof FORM_ERROR_CODES)[number];
+type FormErrorCode = (typeof FORM_ERROR_CODES)[number];
 
-export type PropertyFormSchema = z.ZodType<PropertyDetails, PropertyFormValues>;
+type PropertyFormSchema = z.ZodType<PropertyDetails, PropertyFormValues>;
 
 type InputParser<Value> = (text: string) => Value | null;
 

@@ -2,7 +2,7 @@ import type { Property } from '../../types/property.types';
 import type { PublicData } from '../../types/publicData.types';
 import type { NotebookState } from '../../types/stores.types';
 
-export interface PropertyRecords {
+interface PropertyRecords {
   property: Property;
   publicData: PublicData;
 }

@@ -5,7 +5,7 @@ import { isLater } from '../records/timestamps';
 const MS_PER_DAY = 86_400_000;
 
 /** A date more than a day ahead of `now` came from a wrong clock, so the age of its data is unknown. */
-export function isExpired(fetchedAt: string, now: Date): boolean {
+function isExpired(fetchedAt: string, now: Date): boolean {
   const ageDays = (now.getTime() - Date.parse(fetchedAt)) / MS_PER_DAY;
   return ageDays >= CACHE_LIFETIME_DAYS || ageDays < -1;
 }

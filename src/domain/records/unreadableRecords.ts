@@ -4,7 +4,7 @@ import type { UnreadableRecord } from '../../types/notebook.types';
 export const RECORD_KIND_NAMES = ['property', 'note', 'photo', 'publicData', 'settings'] as const;
 export type RecordKindName = (typeof RECORD_KIND_NAMES)[number];
 
-export interface UnreadableGroup {
+interface UnreadableGroup {
   kindName: RecordKindName;
   reason: UnreadableRecord['reason'];
   count: number;

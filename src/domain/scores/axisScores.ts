@@ -18,7 +18,7 @@ const ZONING_SCORES: Record<ZoningGroup, number> = { commercial: 90, residential
 export const POINTS_PER_HAZARD_LEVEL = 8;
 
 /** Unrounded sub-scores; `null` is a missing input. */
-export type SubScores<Name extends string> = Record<Name, number | null>;
+type SubScores<Name extends string> = Record<Name, number | null>;
 
 function clampScore(score: number): number {
   return clamp(score, 0, MAX_SCORE);

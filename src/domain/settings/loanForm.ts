@@ -3,8 +3,8 @@ import { MAX_LOAN_RATE_PERCENT, MAX_LOAN_TERM_YEARS } from '../../config/limits'
 import type { LoanProfile } from '../../types/settings.types';
 import { parseDecimalInput, parseIntegerInput } from '../input/numberInput';
 
-export type LoanField = keyof LoanProfile;
-export type LoanFormValues = Record<LoanField, string>;
+type LoanField = keyof LoanProfile;
+type LoanFormValues = Record<LoanField, string>;
 
 export const LOAN_RANGES: Record<LoanField, { min: number; max: number }> = {
   annualRatePercent: { min: 0, max: MAX_LOAN_RATE_PERCENT },
