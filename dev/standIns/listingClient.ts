@@ -5,7 +5,7 @@ import type { ListingClient } from '../../src/types/listing.types';
 import { renderListingPage } from './listingPage';
 import { SAMPLE_LISTINGS } from './listingSamples';
 
-export type SampleListingOutcome = 'listing' | 'priceCut' | 'ended' | 'unreachable' | 'stalled';
+type SampleListingOutcome = 'listing' | 'priceCut' | 'ended' | 'unreachable' | 'stalled';
 
 export const SAMPLE_LISTING_URLS = [
   SAMPLE_LISTINGS[0].url,

@@ -1,6 +1,6 @@
 import type { ListingPageContent } from './listingPage';
 
-export interface SampleListing extends ListingPageContent {
+interface SampleListing extends ListingPageContent {
   url: string;
   /** The cells that differ after the agent lowers the price. */
   priceCutCells: Record<string, string>;

@@ -13,7 +13,7 @@ interface SampleSite extends Coordinates {
 }
 
 /** The map pins of the sample listings. Everywhere else the levels follow from the waves alone. */
-export const SAMPLE_SITES: SampleSite[] = [
+const SAMPLE_SITES: SampleSite[] = [
   {
     lat: 35.673,
     lon: 139.806,

@@ -32,3 +32,8 @@ export function useNotebook<Selection>(selector: (state: NotebookState) => Selec
 export function useConnection<Selection>(selector: (state: ConnectionState) => Selection): Selection {
   return useStore(useAppContext().stores.connection, selector);
 }
+
+/** Whether a request to the ministry can be sent now. */
+export function useCanFetch(): boolean {
+  return useConnection(({ isOnline, apiKeyStatus }) => isOnline && apiKeyStatus === 'available');
+}

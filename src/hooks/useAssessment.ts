@@ -16,7 +16,7 @@ interface CacheEntry {
 // An assessment keeps its identity while its inputs do, so an edit re-renders only its own card.
 const cache = new WeakMap<Property, CacheEntry>();
 
-export function selectAssessment(state: NotebookState, propertyId: string, today: Date): Assessment | null {
+function selectAssessment(state: NotebookState, propertyId: string, today: Date): Assessment | null {
   const property = state.properties[propertyId];
   const publicData = state.publicData[propertyId];
   if (property === undefined || publicData === undefined) return null;

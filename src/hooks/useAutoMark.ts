@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PropertyFormValues } from '../domain/propertyForm/formValues';
 
-export interface AutoMark {
+interface AutoMark {
   /** "auto" while the field holds the listing's value. */
   badge: string | undefined;
   clearAutoMark: () => void;

@@ -4,8 +4,7 @@ import type { MarketSnapshot } from '../types/publicData.types';
 import { useActions } from './useAppContext';
 
 /** `missing` follows an import, a cleared cache or a failed read; a refresh resolves each. */
-export type CachedSales =
-  { kind: 'loading' } | { kind: 'missing' } | { kind: 'loaded'; salesData: SalesData };
+type CachedSales = { kind: 'loading' } | { kind: 'missing' } | { kind: 'loaded'; salesData: SalesData };
 
 /** The cached sales behind `market`, read again whenever that snapshot changes. */
 export function useCachedSales(propertyId: string, market: MarketSnapshot): CachedSales {

@@ -4,7 +4,7 @@ import type { Assessment } from '../types/score.types';
 import { useFormatter } from './useFormatter';
 import { useToday } from './useToday';
 
-export interface ComparableScope {
+interface ComparableScope {
   /** Such as "江東区, built 1995–2015". */
   units: string;
   /** Such as "2024 Q2 to 2026 Q1". `null` when nothing is published. */

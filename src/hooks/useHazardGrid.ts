@@ -3,7 +3,7 @@ import type { HazardGrid } from '../types/hazard.types';
 import type { HazardInfo } from '../types/publicData.types';
 import { useActions, useConnection } from './useAppContext';
 
-export interface HazardGridState {
+interface HazardGridState {
   /** `null` until any part of it is available. */
   grid: HazardGrid | null;
   isLoading: boolean;

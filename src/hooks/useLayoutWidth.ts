@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-export interface LayoutWidth {
+interface LayoutWidth {
   /** 0 until the first layout. */
   width: number;
   onLayout: (event: LayoutChangeEvent) => void;

@@ -15,7 +15,7 @@ export interface ListingReview {
   changes: ListingChange[];
 }
 
-export interface ListingCheck {
+interface ListingCheck {
   isChecking: boolean;
   checkListing: () => Promise<void>;
   /** Outlives `reviewSheet.isOpen`, so that the sheet keeps its content while it closes. */

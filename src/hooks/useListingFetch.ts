@@ -3,7 +3,7 @@ import type { ListingResult } from '../types/listing.types';
 import { useServices } from './useAppContext';
 import { useRootNavigation } from './useRootNavigation';
 
-export interface ListingFetch {
+interface ListingFetch {
   isFetching: boolean;
   /** Resolves with `null` for a repeated tap, and when the user has left the screen meanwhile. */
   fetchListing: (listingUrl: string) => Promise<ListingResult | null>;

@@ -1,7 +1,7 @@
 import { useListingFetch } from './useListingFetch';
 import { useRootNavigation } from './useRootNavigation';
 
-export interface ListingImport {
+interface ListingImport {
   isFetching: boolean;
   /** Replaces the current screen with Edit, which shows the listing or the failure. */
   importListing: (listingUrl: string) => Promise<void>;

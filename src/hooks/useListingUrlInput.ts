@@ -11,7 +11,7 @@ interface InputState {
   issue: ListingUrlIssue | null;
 }
 
-export interface ListingUrlInput extends InputState {
+interface ListingUrlInput extends InputState {
   setText: (text: string) => void;
   pasteText: () => Promise<boolean>;
   /** Returns the listing's URL, or `null` after setting `issue`. */

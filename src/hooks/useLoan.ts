@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EXAMPLE_LOAN_PROFILE } from '../domain/costs/loan';
-import { formatNumber } from '../i18n/formatNumber';
+import { formatPercent } from '../i18n/formatNumber';
 import type { LoanProfile } from '../types/settings.types';
 import { useNotebook } from './useAppContext';
 
@@ -9,10 +9,6 @@ interface ActiveLoan {
   isExample: boolean;
   /** "35 years · 1.5% · 10% down", marked when it is the example. */
   summary: string;
-}
-
-export function formatPercent(percent: number): string {
-  return `${formatNumber(percent, 3)}%`;
 }
 
 /** The user's loan profile, or the example until they save one. */

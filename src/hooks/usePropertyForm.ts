@@ -13,7 +13,7 @@ import type { PropertyDetails } from '../types/property.types';
 import { useAppContext, type AppContextValue } from './useAppContext';
 import { useToday } from './useToday';
 
-export type PropertyForm = UseFormReturn<PropertyFormValues, unknown, PropertyDetails>;
+type PropertyForm = UseFormReturn<PropertyFormValues, unknown, PropertyDetails>;
 
 function createDefaultValues({ services, stores }: AppContextValue, params: EditParams): PropertyFormValues {
   if (params.mode === 'import') {

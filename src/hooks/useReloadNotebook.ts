@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../utils/showToast';
 import { useAppContext } from './useAppContext';
 
-export interface NotebookReload {
+interface NotebookReload {
   isReloading: boolean;
   reloadNotebook: () => void;
 }

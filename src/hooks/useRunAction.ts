@@ -4,7 +4,7 @@ import { StorageError } from '../utils/errors';
 import { showToast } from '../utils/showToast';
 
 /** Runs `action`, shows its failure as a toast, and resolves with whether it succeeded. */
-export type RunAction = (action: () => Promise<unknown>) => Promise<boolean>;
+type RunAction = (action: () => Promise<unknown>) => Promise<boolean>;
 
 export function useRunAction(): RunAction {
   const { t } = useTranslation();

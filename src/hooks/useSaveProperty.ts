@@ -12,7 +12,7 @@ export interface DuplicatePrompt extends Duplicate {
   dismiss: () => void;
 }
 
-export interface PropertySaver {
+interface PropertySaver {
   saveProperty: (details: PropertyDetails) => Promise<void>;
   /** Set while a new property waits for the user's answer about a duplicate. */
   duplicatePrompt: DuplicatePrompt | null;

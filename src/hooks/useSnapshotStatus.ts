@@ -1,7 +1,7 @@
 import type { Snapshot } from '../types/publicData.types';
 import { useConnection } from './useAppContext';
 
-export type SnapshotStatus = 'settled' | 'loading' | 'offline' | 'keyMissing' | 'keyRejected' | 'error';
+type SnapshotStatus = 'settled' | 'loading' | 'offline' | 'keyMissing' | 'keyRejected' | 'error';
 
 /** What a snapshot's latest request is waiting for, if anything. */
 export function useSnapshotStatus({ state }: Snapshot): SnapshotStatus {

@@ -15,6 +15,11 @@ export function formatSign(value: number): string {
   return value < 0 ? '−' : '+';
 }
 
+/** A loan's rate or share, such as "0.475%". */
+export function formatPercent(percent: number): string {
+  return `${formatNumber(percent, 3)}%`;
+}
+
 /** Whole percent with its sign, such as "−10%". */
 export function formatSignedPercent(percent: number): string {
   const roundedPercent = Math.round(percent);

@@ -62,12 +62,12 @@ function MissingSales({ assessment }: ContentProps): ReactElement {
   const { t } = useTranslation();
   const status = useSnapshotStatus(assessment.publicData.market);
   const refreshProperty = useRefreshProperty(assessment.property.id);
-  const hasObstacle = status !== 'settled' && status !== 'loading';
+  const hasFetchIssue = status !== 'settled' && status !== 'loading';
   return (
     <EmptyState
       icon="cloud-download-outline"
       title={t('market.sales.missing.title')}
-      message={hasObstacle ? t(`detail.snapshot.${status}`) : t('market.sales.missing.message')}
+      message={hasFetchIssue ? t(`detail.snapshot.${status}`) : t('market.sales.missing.message')}
     >
       <Button
         label={t('market.sales.missing.action')}

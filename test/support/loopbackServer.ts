@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
  * Starts an HTTP server on 127.0.0.1 at a free port.
  * `handleRequest(request, response, requestIndex)` receives Node's own objects; `requests` records each call.
  */
-export async function startLoopbackServer(handleRequest) {
+async function startLoopbackServer(handleRequest) {
   const requests = [];
   const server = createServer((request, response) => {
     requests.push({ url: request.url, headers: request.headers });

@@ -10,7 +10,7 @@ export async function settleApp(durationMs = SETTLE_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export function buildSettings(overrides = {}) {
+function buildSettings(overrides = {}) {
   return {
     weights: { value: 1, building: 1, location: 1, disaster: 1 },
     compareIds: [],

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../ui/Icon';
 const ICON_SIZE = 16;
 const GRID_SCORES = [50, 100];
 
-export interface RadarAxis {
+interface RadarAxis {
   icon: IconName;
   score: number | null;
 }

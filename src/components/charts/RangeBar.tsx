@@ -7,6 +7,8 @@ import { Text } from '../ui/Text';
 
 /** The share of the track on each side of the range. */
 const MARGIN_RATIO = 0.22;
+/** Keeps the scale defined when every sale had the same price. */
+const DOMAIN_PADDING_RATIO = 0.001;
 
 interface LabelledValue {
   value: number;
@@ -35,11 +37,13 @@ function Positioned({ position, children }: { position: number; children: ReactN
 }
 
 export function RangeBar({ low, high, center, marker, label }: RangeBarProps): ReactElement {
-  // The 0.1% keeps the scale defined when every sale had the same price.
-  const getPosition = scaleLog([low.value * 0.999, high.value * 1.001], [MARGIN_RATIO, 1 - MARGIN_RATIO]);
+  const getPosition = scaleLog(
+    [low.value * (1 - DOMAIN_PADDING_RATIO), high.value * (1 + DOMAIN_PADDING_RATIO)],
+    [MARGIN_RATIO, 1 - MARGIN_RATIO],
+  );
   const exactPosition = getPosition(marker.value);
   const position = clamp(exactPosition, 0, 1);
-  const endLabelStyle = { width: `${MARGIN_RATIO * 200}%` } as const;
+  const endLabelStyle = { width: `${2 * MARGIN_RATIO * 100}%` } as const;
 
   return (
     <View accessible role="img" aria-label={label} className="gap-0.5">

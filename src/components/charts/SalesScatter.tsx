@@ -18,6 +18,8 @@ const YEAR_OFFSETS = [0, -0.15, 0.15, -0.3, 0.3];
 /** Dots are snapped to a grid of this pitch, which bounds the path's size for any number of sales. */
 const GRID_PITCH = 2;
 const MAX_SPARSE_POINT_COUNT = 150;
+const DOT_SIZES = { sparse: 7, dense: 3.5 };
+const PRICE_PADDING_RATIO = 0.05;
 
 export interface ScatterPoint {
   builtYear: number;
@@ -48,7 +50,10 @@ function createScales(points: ScatterPoint[], subject: ScatterPoint, width: numb
       [Math.min(...years) - 1, Math.max(...years) + 1],
       [MARGIN.left, width - MARGIN.right],
     ),
-    scaleY: scaleLinear([lowYen * 0.95, highYen * 1.05], [HEIGHT - MARGIN.bottom, MARGIN.top])
+    scaleY: scaleLinear(
+      [lowYen * (1 - PRICE_PADDING_RATIO), highYen * (1 + PRICE_PADDING_RATIO)],
+      [HEIGHT - MARGIN.bottom, MARGIN.top],
+    )
       .nice(TICK_COUNT * 2)
       .clamp(true),
   };
@@ -95,7 +100,7 @@ function Plot({ width, ...props }: SalesScatterProps & { width: number }): React
   const colors = useColors();
   const scales = createScales([...points, ...highlightedPoints], subject, width);
   const { scaleX, scaleY } = scales;
-  const dotSize = points.length > MAX_SPARSE_POINT_COUNT ? 3.5 : 7;
+  const dotSize = points.length > MAX_SPARSE_POINT_COUNT ? DOT_SIZES.dense : DOT_SIZES.sparse;
   return (
     <Svg width={width} height={HEIGHT}>
       <Axes {...scales} formatTick={formatTick} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatPercent } from '../../hooks/useLoan';
+import { formatPercent } from '../../i18n/formatNumber';
 import type { MonthlyCost } from '../../types/cost.types';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';

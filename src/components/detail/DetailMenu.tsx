@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActions, useNotebook, useServices } from '../../hooks/useAppContext';
+import { useActions, useNotebook } from '../../hooks/useAppContext';
+import { useArchiveProperty } from '../../hooks/useArchiveProperty';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useRefreshProperty } from '../../hooks/useRefreshProperty';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useRunAction } from '../../hooks/useRunAction';
@@ -22,21 +24,17 @@ interface DetailMenuProps {
 export function DetailMenu({ property, isOpen, onClose, onShare }: DetailMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { links } = useServices();
-  const { updateProperty, deleteProperty } = useActions();
+  const openUrl = useOpenUrl();
+  const { deleteProperty } = useActions();
   const runAction = useRunAction();
   const refreshProperty = useRefreshProperty(property.id);
+  const archiveProperty = useArchiveProperty(property.id);
   const toggleCompare = useToggleCompare();
   const isCompared = useNotebook((state) => state.settings.compareIds.includes(property.id));
   const deleteDialog = useDisclosure();
   const { id, name, status, listingUrl } = property;
 
-  async function archiveProperty(): Promise<void> {
-    await updateProperty(id, { status: 'archived' });
-    showToast('success', t('detail.menu.archived'));
-  }
-
-  async function deleteAndLeave(): Promise<void> {
+  async function deleteAndClose(): Promise<void> {
     await deleteProperty(id);
     navigation.popToTop();
     showToast('success', t('detail.delete.done'));
@@ -48,7 +46,7 @@ export function DetailMenu({ property, isOpen, onClose, onShare }: DetailMenuPro
     listingUrl !== null && {
       icon: 'open-in-new',
       title: t('detail.menu.openListing'),
-      onPress: () => void runAction(() => links.openUrl(listingUrl)),
+      onPress: () => openUrl(listingUrl),
     },
     isCompared && {
       icon: 'playlist-remove',
@@ -59,7 +57,7 @@ export function DetailMenu({ property, isOpen, onClose, onShare }: DetailMenuPro
       icon: 'archive-outline',
       title: t('detail.menu.archive'),
       subtitle: t('detail.menu.archiveHint'),
-      onPress: () => void runAction(archiveProperty),
+      onPress: archiveProperty,
     },
     { icon: 'trash-can-outline', tone: 'negative', title: t('common.delete'), onPress: deleteDialog.open },
   ]);
@@ -73,7 +71,7 @@ export function DetailMenu({ property, isOpen, onClose, onShare }: DetailMenuPro
         title={t('detail.delete.title')}
         message={t('detail.delete.message', { name })}
         confirmLabel={t('detail.delete.confirm')}
-        onConfirm={() => void runAction(deleteAndLeave)}
+        onConfirm={() => void runAction(deleteAndClose)}
       />
     </>
   );

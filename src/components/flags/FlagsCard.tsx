@@ -6,8 +6,8 @@ import { runChecks } from '../../domain/flags/flags';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Assessment } from '../../types/score.types';
-import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { LinkCard } from '../ui/LinkCard';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { FLAG_ICONS } from './flagIcons';
@@ -22,14 +22,11 @@ export function FlagsCard({
   const navigation = useRootNavigation();
   const { flags, unknownChecks } = runChecks(property, publicData);
   return (
-    <Card className="gap-2.5" onPress={() => navigation.navigate('Flags', { propertyId: property.id })}>
-      <View className="flex-row items-center gap-2">
-        <Text variant="cardTitle" className="flex-1">
-          {t('flags.title')}
-        </Text>
-        {flags.length > 0 && <Tag label={String(flags.length)} tone="accent" />}
-        <Icon name="chevron-right" color="outline" />
-      </View>
+    <LinkCard
+      title={t('flags.title')}
+      accessory={flags.length > 0 && <Tag label={String(flags.length)} tone="accent" />}
+      onPress={() => navigation.navigate('Flags', { propertyId: property.id })}
+    >
       {flags.map((flag) => (
         <View key={flag.kind} className="flex-row gap-2.5">
           <Icon name={FLAG_ICONS[flag.kind]} size={20} color="accentText" />
@@ -45,6 +42,6 @@ export function FlagsCard({
         </View>
       )}
       {flags.length === 0 && unknownChecks.length === 0 && <Text tone="muted">{t('flags.noFlags')}</Text>}
-    </Card>
+    </LinkCard>
   );
 }

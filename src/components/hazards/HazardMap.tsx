@@ -14,12 +14,12 @@ import { UnknownHatch } from './UnknownHatch';
 export const RING_INTERVAL_M = 100;
 
 const RING_RADII_M = range(RING_INTERVAL_M, NEARBY_RADIUS_M + 1, RING_INTERVAL_M);
-const CENTRE = { cx: GRID_SIZE / 2, cy: GRID_SIZE / 2 };
+const CENTER = { cx: GRID_SIZE / 2, cy: GRID_SIZE / 2 };
 
 /** Dark dashes on a light line, to be visible on every level's colour. */
 function DistanceRing({ radiusM, strokeWidth }: { radiusM: number; strokeWidth: number }): ReactElement {
   const colors = useColors();
-  const ring = { ...CENTRE, r: radiusM / CELL_SIZE_M, fill: 'none', strokeWidth };
+  const ring = { ...CENTER, r: radiusM / CELL_SIZE_M, fill: 'none', strokeWidth };
   return (
     <>
       <Circle {...ring} stroke={colors.onPanel} strokeOpacity={0.45} />
@@ -59,7 +59,7 @@ export const HazardMap = memo(function HazardMap({ hazard, grid, size }: HazardM
           <DistanceRing key={radiusM} radiusM={radiusM} strokeWidth={cellsPerPoint} />
         ))}
         <Circle
-          {...CENTRE}
+          {...CENTER}
           r={5 * cellsPerPoint}
           fill={colors.panelStart}
           stroke={colors.onPanel}

@@ -6,9 +6,8 @@ import { describeNearby } from '../../domain/hazards/describeHazard';
 import { explainHazard } from '../../domain/hazards/explainHazard';
 import { getOfficialMapUrl } from '../../domain/hazards/officialMap';
 import { isWorseNearby } from '../../domain/hazards/pointAccuracy';
-import { useServices } from '../../hooks/useAppContext';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { Property } from '../../types/property.types';
 import type { HazardInfo } from '../../types/publicData.types';
 import { Text } from '../ui/Text';
@@ -22,8 +21,7 @@ export interface HazardProps {
 export function HazardMeaning({ property, info }: HazardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { links } = useServices();
-  const runAction = useRunAction();
+  const openUrl = useOpenUrl();
   const point = getPoint(property);
   // The row's header already states a worse level nearby.
   const showsNearby = !isWorseNearby(info, property.locationPrecision);
@@ -41,7 +39,7 @@ export function HazardMeaning({ property, info }: HazardProps): ReactElement {
           label={t('hazards.map.official')}
           icon="open-in-new"
           className="-my-2.5 self-start"
-          onPress={() => void runAction(() => links.openUrl(getOfficialMapUrl(point)))}
+          onPress={() => openUrl(getOfficialMapUrl(point))}
         />
       )}
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { createUnreadGrid, isGridComplete } from '../../domain/hazards/hazardGrid';
-import { useConnection } from '../../hooks/useAppContext';
+import { useCanFetch } from '../../hooks/useAppContext';
 import { useHazardGrid } from '../../hooks/useHazardGrid';
 import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
@@ -20,7 +20,7 @@ const UNREAD_GRID = createUnreadGrid();
 export function HazardSurroundings({ property, info }: HazardProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const canFetch = useConnection(({ isOnline, apiKeyStatus }) => isOnline && apiKeyStatus === 'available');
+  const canFetch = useCanFetch();
   const { grid: loadedGrid, isLoading, retry } = useHazardGrid(property.id, info);
   const grid = loadedGrid ?? UNREAD_GRID;
   const isStacked = width / fontScale < NARROW_SCREEN_WIDTH;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { View } from 'react-native';
 import { useColors } from '../../theme/useColors';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { HAZARD_LEVELS, type HazardLevel } from '../../types/hazard.types';
 import { Text } from '../ui/Text';
 
@@ -11,7 +11,7 @@ const SEGMENT_LEVELS = HAZARD_LEVELS.slice(1);
 export function LevelMeter({ level }: { level: HazardLevel }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View role="img" aria-label={t('hazards.level', { level })} className="flex-row items-center gap-2">
       <View className="flex-row gap-[3px]">

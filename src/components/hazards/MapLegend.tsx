@@ -31,7 +31,7 @@ function LegendEntry({ label, children }: { label: string; children: ReactNode }
 export function MapLegend({ hazard, grid }: { hazard: HazardKind; grid: HazardGrid }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const centre = SWATCH_SIZE / 2;
+  const center = SWATCH_SIZE / 2;
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-1">
       {HAZARD_LEVELS.filter((level) => grid.cells.includes(`${level}`)).map((level) => (
@@ -46,9 +46,9 @@ export function MapLegend({ hazard, grid }: { hazard: HazardKind; grid: HazardGr
       )}
       <LegendEntry label={t('hazards.map.rings', { intervalM: RING_INTERVAL_M })}>
         <Circle
-          cx={centre}
-          cy={centre}
-          r={centre - 1}
+          cx={center}
+          cy={center}
+          r={center - 1}
           fill="none"
           stroke={colors.muted}
           strokeDasharray={[2, 2]}

@@ -5,12 +5,14 @@ import { View } from 'react-native';
 import { Card } from '../ui/Card';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
+const CARD_COUNT = 3;
+
 export function ListSkeleton(): ReactElement {
   const { t } = useTranslation();
   return (
     <Skeleton label={t('common.loading')}>
       <View className="gap-3.5 px-5 pt-14">
-        {range(3).map((index) => (
+        {range(CARD_COUNT).map((index) => (
           <Card key={index} padding="tight" className="flex-row gap-3.5">
             <SkeletonBlock className="h-24 w-[84px]" />
             <View className="flex-1 justify-center gap-2.5">

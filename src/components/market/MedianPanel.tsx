@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { type Finding, getPriceTone } from '../../domain/list/findings';
 import { useComparableScope } from '../../hooks/useComparableScope';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatNumber, formatSignedPercent } from '../../i18n/formatNumber';
-import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import type { TrendPoint } from '../../types/market.types';
 import type { Assessment } from '../../types/score.types';
 import { Sparkline } from '../charts/Sparkline';
@@ -75,7 +75,7 @@ interface FigureProps {
 }
 
 function Figure({ value, label, tone = 'onPanel' }: FigureProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View accessible className="shrink grow items-center px-1">
       <Text variant={isNarrow ? 'cardTitle' : 'figure'} tone={tone} maxFontSizeMultiplier={1.15}>

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -19,8 +19,6 @@ export function CaptionEditor({ photo, onClose }: { photo: Photo; onClose: () =>
   const runAction = useRunAction();
   const { bottom } = useSafeAreaInsets();
   const draft = useLimitedText(photo.caption ?? '', MAX_CAPTION_LENGTH);
-  // Never set: saving unmounts the editor instead of navigating.
-  const isSavedRef = useRef(false);
 
   async function saveCaption(): Promise<void> {
     if (await runAction(() => setPhotoCaption(photo, draft.trimmedText || null))) onClose();
@@ -52,7 +50,7 @@ export function CaptionEditor({ photo, onClose }: { photo: Photo; onClose: () =>
           </View>
         </View>
       </KeyboardStickyView>
-      <DiscardGuard hasChanges={draft.hasChanges} isSavedRef={isSavedRef} />
+      <DiscardGuard hasChanges={draft.hasChanges} />
     </View>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActions, useNotebook } from '../../hooks/useAppContext';
+import { useNotebook } from '../../hooks/useAppContext';
+import { useArchiveProperty } from '../../hooks/useArchiveProperty';
 import { useListingCheck } from '../../hooks/useListingCheck';
-import { useRunAction } from '../../hooks/useRunAction';
-import { showToast } from '../../utils/showToast';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { ListingChangesSheet } from './ListingChangesSheet';
@@ -16,14 +15,12 @@ function ListingEndedDialog({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { updateProperty } = useActions();
-  const runAction = useRunAction();
+  const archiveProperty = useArchiveProperty(propertyId);
   const isArchived = useNotebook((state) => state.properties[propertyId]?.status === 'archived');
 
-  async function archiveProperty(): Promise<void> {
+  function closeAndArchive(): void {
     onClose();
-    const isSaved = await runAction(() => updateProperty(propertyId, { status: 'archived' }));
-    if (isSaved) showToast('success', t('detail.menu.archived'));
+    archiveProperty();
   }
 
   return (
@@ -35,11 +32,7 @@ function ListingEndedDialog({
       onClose={onClose}
     >
       {!isArchived && (
-        <Button
-          variant="outline"
-          label={t('priceHistory.check.archive')}
-          onPress={() => void archiveProperty()}
-        />
+        <Button variant="outline" label={t('priceHistory.check.archive')} onPress={closeAndArchive} />
       )}
       <Button variant="tonal" label={t('priceHistory.check.keep')} onPress={onClose} />
     </Dialog>

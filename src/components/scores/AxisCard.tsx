@@ -11,7 +11,7 @@ import { IconTile } from '../ui/IconTile';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
-function Line({ name, input, rule, result }: ScoreLine): ReactElement {
+function ScoreLineRow({ name, input, rule, result }: ScoreLine): ReactElement {
   const { t } = useTranslation();
   return (
     <View accessible className="flex-row items-center gap-3 border-t border-border py-2.5">
@@ -56,7 +56,7 @@ export function AxisCard({ axis, assessment }: { axis: ScoreAxis; assessment: As
         {t(`scores.${axis}.rule`)}
       </Text>
       {AXIS_EXPLAINERS[axis](assessment, t, formatter).map((line) => (
-        <Line key={line.name} {...line} />
+        <ScoreLineRow key={line.name} {...line} />
       ))}
     </Card>
   );

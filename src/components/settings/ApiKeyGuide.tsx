@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { API_KEY_APPLICATION_URL } from '../../config/ministryLinks';
-import { useServices } from '../../hooks/useAppContext';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
@@ -12,8 +11,7 @@ const STEPS = ['apply', 'wait', 'paste'] as const;
 
 export function ApiKeyGuide(): ReactElement {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const runAction = useRunAction();
+  const openUrl = useOpenUrl();
   return (
     <Card title={t('settings.apiKey.guideTitle')} className="gap-3">
       <Text tone="muted">{t('settings.apiKey.guideIntro')}</Text>
@@ -31,7 +29,7 @@ export function ApiKeyGuide(): ReactElement {
         label={t('settings.apiKey.applyLink')}
         icon="open-in-new"
         className="-mb-2 -mt-1"
-        onPress={() => void runAction(() => links.openUrl(API_KEY_APPLICATION_URL))}
+        onPress={() => openUrl(API_KEY_APPLICATION_URL)}
       />
     </Card>
   );

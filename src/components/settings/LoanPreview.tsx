@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateMonthlyCost } from '../../domain/costs/monthlyCost';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatPercent } from '../../hooks/useLoan';
+import { formatPercent } from '../../i18n/formatNumber';
 import type { LoanProfile } from '../../types/settings.types';
 import { ResultPanel } from '../costs/ResultPanel';
 

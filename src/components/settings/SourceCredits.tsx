@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MINISTRY_HOME_URL } from '../../config/ministryLinks';
-import { useServices } from '../../hooks/useAppContext';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { MINISTRY_API_NOTICE, MINISTRY_PROCESSING_NOTICE, MINISTRY_SOURCE } from '../../i18n/credits';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
@@ -26,8 +25,7 @@ function VerbatimCredits({ lines }: { lines: string[] }): ReactElement {
 
 export function SourceCredits(): ReactElement {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const runAction = useRunAction();
+  const openUrl = useOpenUrl();
   return (
     <>
       <AboutCard icon="bank-outline" title={t('about.credits.libraryTitle')} body={t('common.credit')}>
@@ -37,7 +35,7 @@ export function SourceCredits(): ReactElement {
           label={t('about.credits.libraryLink')}
           icon="open-in-new"
           className="-mb-2"
-          onPress={() => void runAction(() => links.openUrl(MINISTRY_HOME_URL))}
+          onPress={() => openUrl(MINISTRY_HOME_URL)}
         />
       </AboutCard>
       <AboutCard

@@ -11,12 +11,15 @@ const TOP_COUNT = 3;
 /** Shows the effect of a weight while its slider moves. */
 export function TopProperties(): ReactElement | null {
   const { t } = useTranslation();
-  const scored = useAssessments().filter(
+  const scoredAssessments = useAssessments().filter(
     ({ property, scores }) => property.status !== 'archived' && scores.overall !== null,
   );
-  if (scored.length === 0) return null;
+  if (scoredAssessments.length === 0) return null;
 
-  const topAssessments = orderBy(scored, [({ scores }) => scores.overall], ['desc']).slice(0, TOP_COUNT);
+  const topAssessments = orderBy(scoredAssessments, [({ scores }) => scores.overall], ['desc']).slice(
+    0,
+    TOP_COUNT,
+  );
   return (
     <View className="gap-2.5 border-t border-border pt-3">
       <Text variant="caption" tone="muted">

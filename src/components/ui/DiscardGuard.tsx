@@ -1,13 +1,12 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConfirmDialog } from './Dialog';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
   /** Set it to true after saving and before navigating, so that leaving asks nothing. */
-  isSavedRef: RefObject<boolean>;
+  isSavedRef?: RefObject<boolean>;
 }
 
 /** Asks before the back button or gesture discards a screen's unsaved input. */
@@ -17,8 +16,7 @@ export function DiscardGuard({ hasChanges, isSavedRef }: DiscardGuardProps): Rea
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isSavedRef.current) return navigation.dispatch(data.action);
-    Keyboard.dismiss();
+    if (isSavedRef?.current) return navigation.dispatch(data.action);
     setBlockedAction(data.action);
   });
 

@@ -10,7 +10,6 @@ export interface FieldProps {
   hint?: string;
   /** Replaces the hint. */
   error?: string;
-  className?: string;
 }
 
 /** The label, hint and error around any input. */
@@ -19,11 +18,10 @@ export function Field({
   badge,
   hint,
   error,
-  className = '',
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View className="gap-1.5">
       <View className="min-h-[22px] flex-row flex-wrap items-center gap-x-2 px-0.5">
         <Text isBold tone="muted" className="shrink">
           {label}

@@ -8,7 +8,7 @@ const VARIANTS = {
   overlay: { surfaceClass: 'border border-overlay-border bg-overlay', foreground: 'onPanel' },
 } as const;
 
-export type IconButtonVariant = keyof typeof VARIANTS;
+type IconButtonVariant = keyof typeof VARIANTS;
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { PAGE_PADDING } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-interface ScreenProps {
+interface TitledScreenProps {
   title: string;
   /** `IconButton`s at the right of the title. */
   actions?: ReactNode;
@@ -24,7 +24,7 @@ function Page({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** The root screen of a tab, with a large title. */
-export function TabScreen({ title, actions, children }: ScreenProps): ReactElement {
+export function TabScreen({ title, actions, children }: TitledScreenProps): ReactElement {
   return (
     <Page>
       <View className="min-h-16 flex-row items-center gap-2 px-5">
@@ -39,7 +39,7 @@ export function TabScreen({ title, actions, children }: ScreenProps): ReactEleme
 }
 
 /** A pushed screen, with a back button. */
-export function StackScreen({ title, actions, children }: ScreenProps): ReactElement {
+export function StackScreen({ title, actions, children }: TitledScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -57,10 +57,10 @@ export function StackScreen({ title, actions, children }: ScreenProps): ReactEle
 }
 
 /** A scrolling column of cards with the page padding. */
-export function ScrollBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView ref={ref} tabIndex={0} keyboardShouldPersistTaps="handled">
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
       <View className="gap-3.5 px-5 pt-1" style={{ paddingBottom: bottom + PAGE_PADDING }}>
         {children}
       </View>

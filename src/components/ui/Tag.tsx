@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
-export interface TagProps {
+interface TagProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

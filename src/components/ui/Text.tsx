@@ -32,7 +32,7 @@ const TONE_CLASSES = {
 export type TextVariant = keyof typeof VARIANTS;
 export type TextTone = keyof typeof TONE_CLASSES;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `heading` for bold text and `body` otherwise. */
   tone?: TextTone;

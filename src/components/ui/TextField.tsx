@@ -5,7 +5,7 @@ import { useColors } from '../../theme/useColors';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className' | 'onFocus'> {
   ref?: Ref<TextInput>;
   /** A unit, such as "m²". */
   suffix?: string;
@@ -27,12 +27,10 @@ export function TextField({
   badge,
   hint,
   error,
-  className,
   suffix,
   trailing,
   isLarge = false,
   inputClassName = isLarge ? 'min-h-[60px]' : 'min-h-[50px]',
-  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -40,7 +38,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const fontClass = isLarge ? 'font-app-bold text-[26px]' : 'font-app-regular text-[16px]';
   return (
-    <Field label={label} badge={badge} hint={hint} error={error} className={className}>
+    <Field label={label} badge={badge} hint={hint} error={error}>
       <View
         className={`flex-row items-center rounded-field border ${getBoxClass(error !== undefined, isFocused)}`}
       >
@@ -52,10 +50,7 @@ export function TextField({
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 px-4 text-heading ${inputProps.multiline ? 'py-3' : 'py-0'} ${fontClass} ${inputClassName}`}
           style={styles.input}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { AddressArea } from '../../../domain/address/resolveLocation';
 import type { LocationPrecision, Municipality } from '../../../types/location.types';
 
-export interface LocationDescription {
+interface LocationDescription {
   message: string;
   detail: string;
   /** False when the user should add something to get reliable public data. */
