@@ -1,9 +1,7 @@
-import { assessProperty } from '../src/domain/scores/assessProperty';
 import { createI18n } from '../src/i18n/createI18n';
 import { FORMATTERS } from '../src/i18n/formatters';
-import { buildProperty, buildPublicData, NOW, PROPERTY_IDS } from './factories';
-
-const EQUAL_WEIGHTS = { value: 1, building: 1, location: 1, disaster: 1 };
+import { NOW, PROPERTY_IDS } from './factories';
+import { buildAssessment, EQUAL_WEIGHTS } from './support/buildAssessment';
 
 export function buildComparisonContext({ language = 'en', ...overrides } = {}) {
   const { t } = createI18n(language);
@@ -21,12 +19,7 @@ export function buildComparisonContext({ language = 'en', ...overrides } = {}) {
 /** Each column holds property overrides, and `buildPublicData` overrides under `publicData`. */
 export function buildAssessments(columns, weights = EQUAL_WEIGHTS) {
   return columns.map(({ publicData, ...overrides }, index) =>
-    assessProperty(
-      buildProperty({ id: PROPERTY_IDS[index], ...overrides }),
-      buildPublicData(publicData),
-      weights,
-      new Date(NOW),
-    ),
+    buildAssessment({ id: PROPERTY_IDS[index], ...overrides }, publicData, weights),
   );
 }
 

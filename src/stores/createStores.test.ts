@@ -1,11 +1,12 @@
+import { buildRecords, buildUuid } from '../../test/backupFactories';
 import { buildNote, buildPhoto, buildProperty, buildPropertyDetails, NOW } from '../../test/factories';
-import { createSimulatedPhone, getTestId } from '../../test/reliability/simulatedPhone';
+import { createSimulatedPhone } from '../../test/reliability/simulatedPhone';
 import { DEFAULT_SETTINGS } from '../domain/records/settings';
 import { selectRecords } from './selectRecords';
 
 jest.useFakeTimers();
 
-const [ID, SECOND_ID, NOTE_ID, SECOND_NOTE_ID] = [1, 2, 3, 4].map(getTestId);
+const [ID, SECOND_ID, NOTE_ID, SECOND_NOTE_ID] = [1, 2, 3, 4].map(buildUuid);
 const EARLIER = '2026-01-01T00:00:00.000Z';
 const LATER = '2026-09-01T00:00:00.000Z';
 const IMAGE = { uri: 'kitchen', width: 1600, height: 1200 };
@@ -23,8 +24,7 @@ const getProperty = () => app.getState().properties[ID];
 const listPrices = () => getProperty().priceHistory.map(({ priceYen }) => priceYen);
 
 function importRecords(records, photoContents = []) {
-  const noRecords = { properties: [], notes: [], photos: [], publicData: [], settings: null };
-  return app.mergeRecords({ ...noRecords, ...records }, new Map(photoContents));
+  return app.mergeRecords(buildRecords(records), new Map(photoContents));
 }
 
 it('loads after a restart exactly what it held before', async () => {
@@ -96,7 +96,7 @@ describe('notes', () => {
 describe('Compare', () => {
   it('refuses a fifth property', async () => {
     const outcomes = [];
-    for (const id of [11, 12, 13, 14, 15].map(getTestId)) {
+    for (const id of [11, 12, 13, 14, 15].map(buildUuid)) {
       await app.addProperty(id, buildPropertyDetails());
       outcomes.push(await app.toggleCompare(id));
     }
@@ -108,7 +108,7 @@ describe('Compare', () => {
     expect(await app.toggleCompare(ID)).toBe('unavailable');
   });
 
-  it('does not take an archived property back when it is restored', async () => {
+  it('does not reselect an archived property when it is restored', async () => {
     await app.toggleCompare(ID);
     await app.updateProperty(ID, { status: 'archived' });
     await app.updateProperty(ID, { status: 'viewed' });
@@ -157,7 +157,7 @@ describe('mergeRecords', () => {
     expect(app.getState().settings.compareIds).toEqual([ID]);
   });
 
-  it('removes from Compare, for good, a property that the import archives', async () => {
+  it('permanently removes from Compare a property that the import archives', async () => {
     await app.toggleCompare(ID);
     await importRecords({ properties: [buildProperty({ id: ID, status: 'archived', updatedAt: LATER })] });
     await app.updateProperty(ID, { status: 'viewed' });

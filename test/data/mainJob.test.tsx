@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { existsSync, readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { loadRealTownTable } from '../../scripts/geodata/realTownTable';
 import { ENDPOINTS, NO_ROWS_MESSAGE } from '../../src/api/mlit/endpoints';
@@ -9,8 +9,8 @@ import { createListingClient } from '../../src/api/suumo/listingClient';
 import { createGeocoder } from '../../src/domain/address/geocoder';
 import { createFakeClock } from '../fakes/services';
 import { pressButton, renderApp, settleApp } from '../support/renderApp';
+import { DATA_DIRECTORY } from './dataDirectory';
 
-const DATA_DIRECTORY = resolve(process.env.EVALUATION_DATA_DIR || '../shared/data');
 const TODAY = '2026-08-15T03:00:00.000Z';
 /** Enough for the paced queue to send all nine requests. */
 const FETCH_DURATION_MS = 10_000;
@@ -24,7 +24,7 @@ function readSalesBody(municipalityCode, year) {
 }
 
 /** The data set holds no complete tiles, so tile requests get an empty one. */
-async function answerMinistryRequest({ url, params }) {
+async function handleMinistryRequest({ url, params }) {
   if (!url.endsWith(ENDPOINTS.sales)) {
     return { status: 200, headers: {}, data: '{"type":"FeatureCollection","features":[]}' };
   }
@@ -74,7 +74,7 @@ it.each(LISTING_FILE_NAMES)('takes %s to the expected median, count and value sc
     clipboard: { readText: async () => listingUrl },
     geocoder,
     listingClient: createListingClient({ adapter: async () => ({ status: 200, headers: {}, data: html }) }),
-    publicDataClient: createPublicDataClient({ adapter: answerMinistryRequest }),
+    publicDataClient: createPublicDataClient({ adapter: handleMinistryRequest }),
   });
 
   await pressButton(/Paste URL/);

@@ -5,16 +5,17 @@ import { mean, range } from 'es-toolkit';
 import { ENDPOINTS } from '../../src/api/mlit/endpoints';
 import { createPublicDataClient } from '../../src/api/mlit/publicDataClient';
 import { HAZARD_KINDS } from '../../src/types/hazard.types';
+import { DATA_DIRECTORY } from './dataDirectory';
 
-const DIRECTORY = join(process.env.EVALUATION_DATA_DIR ?? '../shared/data', 'mlit-responses');
-const FILE_NAMES = readdirSync(DIRECTORY);
+const RESPONSES_DIRECTORY = join(DATA_DIRECTORY, 'mlit-responses');
+const FILE_NAMES = readdirSync(RESPONSES_DIRECTORY);
 
 function listFiles(endpoint) {
   return FILE_NAMES.filter((fileName) => fileName.startsWith(ENDPOINTS[endpoint]));
 }
 
 function openRecording(fileName) {
-  const data = readFileSync(join(DIRECTORY, fileName), 'utf8');
+  const data = readFileSync(join(RESPONSES_DIRECTORY, fileName), 'utf8');
   const adapter = async () => ({ status: 200, data, headers: {} });
   return { json: JSON.parse(data), client: createPublicDataClient({ adapter, requestIntervalMs: 0 }) };
 }
@@ -41,6 +42,7 @@ it.each(listFiles('sales'))('reads usable sales of the recorded quarter from %s'
 });
 
 it.each(listFiles('zoning'))('reads the district inside every feature of %s', async (fileName) => {
+  expect.hasAssertions();
   const { json, client } = openRecording(fileName);
   for (const feature of json.features) {
     expect(await client.fetchZoning('key', findInteriorPoint(feature))).toMatchObject({
@@ -58,6 +60,7 @@ describe.each(HAZARD_KINDS)('%s', (hazard) => {
   });
 
   it('classifies a point inside every recorded feature', async () => {
+    expect.hasAssertions();
     const zoneKind = ['landslide', 'liquefaction'].includes(hazard) ? hazard : 'depth';
     for (const { json, client } of listFiles(hazard).map(openRecording)) {
       for (const feature of json.features) {

@@ -1,9 +1,10 @@
+import { buildUuid } from '../backupFactories';
 import { buildPropertyDetails } from '../factories';
-import { createSimulatedPhone, getTestId, listStates, settleBackgroundWork } from './simulatedPhone';
+import { createSimulatedPhone, listStates, settleBackgroundWork } from './simulatedPhone';
 
 jest.useFakeTimers();
 
-const ID = getTestId(1);
+const ID = buildUuid(1);
 
 let phone;
 let app;
@@ -19,16 +20,26 @@ async function startWithProperty(phoneOptions, failureReason) {
 describe('without a key', () => {
   beforeEach(() => startWithProperty({ userApiKey: null }));
 
-  it('the sections stay pending and nothing is requested', () => {
+  it('the key is reported as missing', () => {
     expect(app.getConnection()).toMatchObject({ apiKeyStatus: 'missing', apiKeySource: null });
+  });
+
+  it('the sections stay pending', () => {
     expect(listStates(app.getPublicData(ID))).toEqual(['pending']);
+  });
+
+  it('nothing is requested', () => {
     expect(phone.ministry.requests).toEqual([]);
   });
 
-  it('saving a key stores it trimmed and starts the pending fetches', async () => {
+  it('saving a key stores it trimmed', async () => {
     expect(await app.saveApiKey(' new-key\n')).toBe('saved');
-    await settleBackgroundWork();
     expect(phone.userApiKey).toBe('new-key');
+  });
+
+  it('saving a key starts the pending fetches', async () => {
+    await app.saveApiKey('new-key');
+    await settleBackgroundWork();
     expect(listStates(app.getPublicData(ID))).toEqual(['ok']);
   });
 
@@ -45,8 +56,11 @@ describe('without a key', () => {
 describe('a rejected key', () => {
   beforeEach(() => startWithProperty({}, 'keyRejected'));
 
-  it('is reported and leaves the sections pending', () => {
+  it('is reported', () => {
     expect(app.getConnection().apiKeyStatus).toBe('rejected');
+  });
+
+  it('leaves the sections pending', () => {
     expect(listStates(app.getPublicData(ID))).toEqual(['pending']);
   });
 

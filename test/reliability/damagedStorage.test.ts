@@ -1,13 +1,13 @@
 import { StorageError } from '../../src/utils/errors';
+import { buildRecords, buildUuid } from '../backupFactories';
 import { buildPhoto, buildProperty, buildPropertyDetails } from '../factories';
-import { createSimulatedPhone, getTestId, listStates, settleBackgroundWork } from './simulatedPhone';
+import { createSimulatedPhone, listStates, settleBackgroundWork } from './simulatedPhone';
 
 jest.useFakeTimers();
 
-const [FIRST_ID, SECOND_ID, NOTE_ID] = [1, 2, 3].map(getTestId);
+const [FIRST_ID, SECOND_ID, NOTE_ID] = [1, 2, 3].map(buildUuid);
 const FIRST_KEY = `property:${FIRST_ID}`;
 const NEWER_VALUE = '{"version":2,"data":{}}';
-const NO_RECORDS = { properties: [], notes: [], photos: [], publicData: [], settings: null };
 const IMAGE = { uri: 'file:///tmp/kitchen.jpg', width: 1600, height: 1200 };
 
 let phone;
@@ -104,7 +104,7 @@ describe('an unreadable record', () => {
     beforeEach(async () => {
       phone.storage.entries.set(FIRST_KEY, '{');
       const properties = [buildProperty({ id: FIRST_ID, name: 'Restored' })];
-      await (await phone.startApp()).mergeRecords({ ...NO_RECORDS, properties }, new Map());
+      await (await phone.startApp()).mergeRecords(buildRecords({ properties }), new Map());
       app = await phone.startApp();
     });
 
@@ -119,7 +119,7 @@ describe('an unreadable record', () => {
       expect(phone.storage.entries.get(FIRST_KEY)).toBe('{');
     });
 
-    it('yields to the restored copy when it becomes readable with an older date', async () => {
+    it('is superseded by the restored copy when it becomes readable with an older date', async () => {
       const data = buildProperty({ id: FIRST_ID, name: 'Old', updatedAt: '2026-01-01T00:00:00.000Z' });
       phone.storage.entries.set(FIRST_KEY, JSON.stringify({ version: 1, data }));
       expect((await phone.startApp()).getState().properties[FIRST_ID].name).toBe('Restored');
@@ -133,8 +133,11 @@ describe('storage that cannot be opened', () => {
     app = await phone.startApp();
   });
 
-  it('fails the load and deletes no photo file', () => {
+  it('fails the load', () => {
     expect(app.getState().loadStatus).toBe('failed');
+  });
+
+  it('deletes no photo file', () => {
     expect(phone.photoFiles.files.size).toBe(1);
   });
 
@@ -201,12 +204,12 @@ it('fetches a corrupt cache entry again without reporting it', async () => {
   phone.storage.entries.set('cache:sales:13108:2025#0', '{');
   app = await phone.startApp();
   phone.clearLogs();
-  await app.addProperty(getTestId(9), buildPropertyDetails());
+  await app.addProperty(buildUuid(9), buildPropertyDetails());
   expect(phone.ministry.requests).toMatchObject([{ kind: 'sales', year: 2025 }]);
   expect(app.getState().unreadableRecords).toEqual([]);
 });
 
-it('leaves a key of an unknown kind alone', async () => {
+it('keeps a key of an unknown kind', async () => {
   phone.storage.entries.set('viewing:1', NEWER_VALUE);
   await (await phone.startApp()).clearCache();
   expect(phone.storage.entries.get('viewing:1')).toBe(NEWER_VALUE);

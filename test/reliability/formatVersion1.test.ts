@@ -1,9 +1,10 @@
 import snapshot from '../fixtures/storage-v1.json';
-import { createSimulatedPhone, getTestId } from './simulatedPhone';
+import { buildUuid } from '../backupFactories';
+import { createSimulatedPhone } from './simulatedPhone';
 
 jest.useFakeTimers();
 
-const ID = getTestId(1);
+const ID = buildUuid(1);
 
 // Installed phones hold this format. If a test fails, add a migration; never regenerate the fixture.
 describe('a storage snapshot of format version 1', () => {

@@ -1,10 +1,11 @@
 import { StorageError } from '../../src/utils/errors';
+import { buildUuid } from '../backupFactories';
 import { buildNote, buildPhoto, buildProperty, buildPropertyDetails } from '../factories';
-import { createSimulatedPhone, getTestId, listStates, settleBackgroundWork } from './simulatedPhone';
+import { createSimulatedPhone, listStates, settleBackgroundWork } from './simulatedPhone';
 
 jest.useFakeTimers();
 
-const [FIRST_ID, SECOND_ID, NEW_ID, NOTE_ID, PHOTO_ID] = [1, 2, 3, 4, 5].map(getTestId);
+const [FIRST_ID, SECOND_ID, NEW_ID, NOTE_ID, PHOTO_ID] = [1, 2, 3, 4, 5].map(buildUuid);
 const LATER = '2026-09-01T00:00:00.000Z';
 
 const buildImage = (uri) => ({ uri, width: 1600, height: 1200 });
@@ -15,7 +16,7 @@ async function createPopulatedPhone() {
   await app.addProperty(FIRST_ID, buildPropertyDetails({ name: 'First' }));
   await app.addProperty(SECOND_ID, buildPropertyDetails({ name: 'Second', lat: 35.68 }));
   for (const [index, propertyId] of [FIRST_ID, SECOND_ID].entries()) {
-    await app.saveNote(propertyId, getTestId(10 + index), `Note ${index}`);
+    await app.saveNote(propertyId, buildUuid(10 + index), `Note ${index}`);
     await app.addPhotos(propertyId, [buildImage(`kitchen-${index}`), buildImage(`view-${index}`)]);
     await app.toggleCompare(propertyId);
   }

@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
+import { buildUuid } from '../backupFactories';
 import { buildPropertyDetails, buildSale } from '../factories';
-import { createSimulatedPhone, getTestId, listStates, settleBackgroundWork } from './simulatedPhone';
+import { createSimulatedPhone, listStates, settleBackgroundWork } from './simulatedPhone';
 
 jest.useFakeTimers();
 
-const [ID, SECOND_ID, NOTE_ID] = [1, 2, 3].map(getTestId);
+const [ID, SECOND_ID, NOTE_ID] = [1, 2, 3].map(buildUuid);
 
 let phone;
 let app;
@@ -15,13 +16,13 @@ beforeEach(async () => {
   await app.addProperty(ID, buildPropertyDetails());
 });
 
-describe('requests', () => {
-  it("number 9 for a new property's scores", () => {
+describe('the request count', () => {
+  it("is 9 for a new property's scores", () => {
     expect(listStates(app.getPublicData(ID))).toEqual(['ok']);
     expect(phone.ministry.requests).toHaveLength(9);
   });
 
-  it('number 0 for a second unit at the same point, even offline after a restart', async () => {
+  it('is 0 for a second unit at the same point, even offline after a restart', async () => {
     await phone.setOnline(false);
     app = await phone.startApp();
     await app.addProperty(SECOND_ID, buildPropertyDetails({ areaM2: 55 }));
@@ -29,13 +30,13 @@ describe('requests', () => {
     expect(phone.ministry.requests).toHaveLength(9);
   });
 
-  it('number 6 for another point in the same municipality', async () => {
+  it('is 6 for another point in the same municipality', async () => {
     phone.clearLogs();
     await app.addProperty(SECOND_ID, buildPropertyDetails({ lat: 35.68 }));
     expect(phone.ministry.requests).toHaveLength(6);
   });
 
-  it('number 0 for a changed area', async () => {
+  it('is 0 for a changed area', async () => {
     phone.clearLogs();
     await app.updateProperty(ID, { areaM2: 80 });
     await settleBackgroundWork();
@@ -81,14 +82,20 @@ describe('start-up', () => {
     app = await phone.startApp({ geocoder });
   });
 
-  it('reads neither the town table nor the cached sales', () => {
+  it('reads no cache entry', () => {
     expect(phone.listOperationKeys('getMany')).toEqual([`property:${ID}`, `publicData:${ID}`]);
+  });
+
+  it('does not use the geocoder', () => {
     expect(geocoder.geocodeAddress).not.toHaveBeenCalled();
     expect(geocoder.findMunicipality).not.toHaveBeenCalled();
   });
 
-  it('writes nothing and requests nothing', () => {
+  it('writes nothing', () => {
     expect(phone.listOperationKeys('setMany')).toEqual([]);
+  });
+
+  it('requests nothing', () => {
     expect(phone.ministry.requests).toEqual([]);
   });
 });

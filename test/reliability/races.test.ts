@@ -1,12 +1,13 @@
 import { range } from 'es-toolkit';
 import { isOutOfDate } from '../../src/domain/publicData/snapshots';
 import { StorageError } from '../../src/utils/errors';
+import { buildUuid } from '../backupFactories';
 import { buildPropertyDetails, NOW } from '../factories';
-import { createSimulatedPhone, getTestId, listStates, settleBackgroundWork } from './simulatedPhone';
+import { createSimulatedPhone, listStates, settleBackgroundWork } from './simulatedPhone';
 
 jest.useFakeTimers();
 
-const [ID, SECOND_ID, NOTE_ID] = [1, 2, 3].map(getTestId);
+const [ID, SECOND_ID, NOTE_ID] = [1, 2, 3].map(buildUuid);
 
 let phone;
 let app;
@@ -34,7 +35,7 @@ describe('concurrent writes', () => {
     expect(property).toMatchObject({ rating: 4, checklist: { noise: 'concern', view: 'good' } });
   });
 
-  it('do not bring a deleted property back', async () => {
+  it('do not recreate a deleted property', async () => {
     await app.addProperty(ID, buildPropertyDetails());
     void app.deleteProperty(ID);
     await expect(app.updateProperty(ID, { rating: 4 })).rejects.toThrow(StorageError);
@@ -104,7 +105,7 @@ describe('during a fetch', () => {
     expect(listStates(app.getPublicData(ID))).toEqual(['pending']);
   });
 
-  it('the rejection of a replaced key does not condemn the new key', async () => {
+  it('the rejection of a replaced key does not mark the new key as rejected', async () => {
     phone.ministry.restoreService();
     await app.saveApiKey('new-key');
     await releaseResponses('keyRejected');
@@ -123,7 +124,7 @@ describe('during a fetch', () => {
 it('settles twenty properties saved offline after reconnecting, with one sales request a year', async () => {
   await phone.setOnline(false);
   for (const index of range(20)) {
-    await app.addProperty(getTestId(index), buildPropertyDetails({ lat: 35.6 + index / 100 }));
+    await app.addProperty(buildUuid(index), buildPropertyDetails({ lat: 35.6 + index / 100 }));
   }
   await phone.setOnline(true);
   expect(Object.values(app.getState().publicData).flatMap(listStates)).toEqual(Array(20).fill('ok'));

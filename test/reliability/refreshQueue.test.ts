@@ -1,10 +1,11 @@
 import { isOutOfDate } from '../../src/domain/publicData/snapshots';
+import { buildUuid } from '../backupFactories';
 import { buildPropertyDetails, NOW } from '../factories';
-import { createSimulatedPhone, getTestId, listStates, settleBackgroundWork } from './simulatedPhone';
+import { createSimulatedPhone, listStates, settleBackgroundWork } from './simulatedPhone';
 
 jest.useFakeTimers();
 
-const ID = getTestId(1);
+const ID = buildUuid(1);
 const AFTER_29_DAYS = '2026-09-13T03:00:00.000Z';
 const AFTER_30_DAYS = '2026-09-14T03:00:00.000Z';
 const NO_POINT = { lat: null, lon: null, town: null, locationPrecision: 'municipality' };
@@ -73,8 +74,11 @@ describe('an unreachable ministry', () => {
     phone.ministry.restoreService();
   });
 
-  it('leaves the sections pending and counts as offline', () => {
+  it('leaves the sections pending', () => {
     expect(getStates()).toEqual(['pending']);
+  });
+
+  it('counts as offline', () => {
     expect(app.getConnection().isOnline).toBe(false);
   });
 

@@ -1,9 +1,10 @@
+import { buildUuid } from '../backupFactories';
 import { buildPropertyDetails } from '../factories';
-import { COMPLETE_GRID, createSimulatedPhone, getTestId, listStates } from './simulatedPhone';
+import { COMPLETE_GRID, createSimulatedPhone, listStates } from './simulatedPhone';
 
 jest.useFakeTimers();
 
-const [ID, SECOND_ID, NOTE_ID] = [1, 2, 3].map(getTestId);
+const [ID, SECOND_ID, NOTE_ID] = [1, 2, 3].map(buildUuid);
 
 let phone;
 let app;

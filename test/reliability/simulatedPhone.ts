@@ -16,14 +16,10 @@ export function settleBackgroundWork() {
   return jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS);
 }
 
-export function getTestId(index) {
-  return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
-}
-
 /** Each year has two sales at `unitPriceYen`; flood is at `floodLevel` and the other hazards at 0. */
-function createMinistry() {
+function createFakeMinistry() {
   /** Decides the response when the request is sent, and delivers it after `beforeResponse`. */
-  async function respond(request, response) {
+  async function deliverResponse(request, response) {
     ministry.requests.push(request);
     await ministry.beforeResponse(request);
     return response;
@@ -35,18 +31,18 @@ function createMinistry() {
     floodLevel: 3,
     beforeResponse: () => {},
 
-    failRequests(reason, matches = () => true) {
+    failRequests(reason, matchesRequest = () => true) {
       ministry.beforeResponse = (request) => {
-        if (matches(request)) throw new PublicDataError(reason, reason);
+        if (matchesRequest(request)) throw new PublicDataError(reason, reason);
       };
     },
 
     /** Holds the matching responses. The result delivers them, or fails them with its argument as the reason. */
-    holdResponses(matches = () => true) {
+    holdResponses(matchesRequest = () => true) {
       let release;
       const released = new Promise((resolve) => (release = resolve));
       ministry.beforeResponse = async (request) => {
-        const reason = matches(request) && (await released);
+        const reason = matchesRequest(request) && (await released);
         if (reason) throw new PublicDataError(reason, reason);
       };
       return (reason) => {
@@ -65,16 +61,17 @@ function createMinistry() {
         const quarter = year === 2026 ? '2026Q1' : `${year}Q4`;
         const sale = buildSale({ quarter, priceYen: ministry.unitPriceYen * 70 });
         const response = { latestQuarter: quarter, sales: [sale, sale] };
-        return respond({ kind: 'sales', apiKey, municipalityCode, year }, response);
+        return deliverResponse({ kind: 'sales', apiKey, municipalityCode, year }, response);
       },
-      fetchZoning: (apiKey, point) => respond({ kind: 'zoning', apiKey, point }, buildZoningReading()),
+      fetchZoning: (apiKey, point) =>
+        deliverResponse({ kind: 'zoning', apiKey, point }, buildZoningReading()),
       fetchHazard(apiKey, { hazard, point }) {
         const reading = buildHazardReading(hazard, hazard === 'flood' ? ministry.floodLevel : 0);
-        return respond({ kind: hazard, apiKey, point }, { reading, grid: createUnreadGrid() });
+        return deliverResponse({ kind: hazard, apiKey, point }, { reading, grid: createUnreadGrid() });
       },
       fetchSurroundings: (apiKey, { hazard }) =>
-        respond({ kind: 'surroundings', apiKey, hazard }, COMPLETE_GRID),
-      verifyApiKey: (apiKey) => respond({ kind: 'verification', apiKey }),
+        deliverResponse({ kind: 'surroundings', apiKey, hazard }, COMPLETE_GRID),
+      verifyApiKey: (apiKey) => deliverResponse({ kind: 'verification', apiKey }),
     },
   };
   return ministry;
@@ -123,7 +120,7 @@ export function createSimulatedPhone({
   const phone = {
     storage: createFakeKeyValueStorage(entries),
     photoFiles: createFakePhotoFiles(files),
-    ministry: createMinistry(),
+    ministry: createFakeMinistry(),
     now: NOW,
     userApiKey,
 

@@ -55,11 +55,17 @@ it('reads a listing from a 200 reply', async () => {
   });
 });
 
-it('makes one request for the normalised URL with a desktop User-Agent', async () => {
+it('makes one request, for the normalised URL', async () => {
   const { requests } = await fetchFromServer(servePage, { url: `${LISTING_URL}kankyo/?fmlg=t001` });
-  expect(requests.map(({ url, headers }) => [url, headers['user-agent']])).toEqual([
-    [LISTING_PATH, 'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) Sumikurabe/1.0'],
-  ]);
+  expect(requests.map(({ url }) => url)).toEqual([LISTING_PATH]);
+});
+
+it('sends a desktop User-Agent', async () => {
+  const { requests } = await fetchFromServer(servePage);
+
+  expect(requests[0].headers['user-agent']).toBe(
+    'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) Sumikurabe/1.0',
+  );
 });
 
 it('makes no request for an unsupported host', async () => {

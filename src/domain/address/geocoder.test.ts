@@ -156,8 +156,11 @@ describe('address spellings', () => {
 });
 
 describe('ambiguous addresses', () => {
-  it('offers each city that has the ward and the town', () => {
+  it('selects no municipality when two cities have the ward and the town', () => {
     expect(geocoder.geocodeAddress('中区住吉町')).toMatchObject({ kind: 'ambiguous', municipality: null });
+  });
+
+  it('offers each city that has the ward and the town', () => {
     expect(listCandidates('中区住吉町')).toEqual(['14104 住吉町', '34101 住吉町']);
   });
 
@@ -172,7 +175,7 @@ describe('ambiguous addresses', () => {
     });
   });
 
-  it('does not choose between a town and its 大字 namesake', () => {
+  it('does not choose between a town and the 大字 of the same name', () => {
     expect(listCandidates('八戸市河原木1')).toEqual(['02203 河原木', '02203 大字河原木']);
   });
 

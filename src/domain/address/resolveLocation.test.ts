@@ -6,7 +6,7 @@ const NEAR_KIBA = { lat: 35.674, lon: 139.807 };
 const FOUR_KM_FROM_KIBA = { lat: 35.709, lon: 139.806 };
 const OSAKA = { lat: 34.7, lon: 135.5 };
 
-function resolve(input) {
+function resolveInput(input) {
   const defaults = {
     userCoordinates: null,
     listingPin: null,
@@ -17,7 +17,7 @@ function resolve(input) {
 }
 
 it('uses the town point when nothing better is known', () => {
-  expect(resolve({})).toEqual({
+  expect(resolveInput({})).toEqual({
     prefectureCode: '13',
     municipalityCode: '13108',
     municipalityName: '江東区',
@@ -30,31 +30,34 @@ it('uses the town point when nothing better is known', () => {
 });
 
 it('prefers the listing pin to the town point', () => {
-  expect(resolve({ listingPin: NEAR_KIBA })).toMatchObject({ ...NEAR_KIBA, locationPrecision: 'listingPin' });
+  expect(resolveInput({ listingPin: NEAR_KIBA })).toMatchObject({
+    ...NEAR_KIBA,
+    locationPrecision: 'listingPin',
+  });
 });
 
 it("prefers the user's coordinates to the listing pin", () => {
-  const location = resolve({ listingPin: NEAR_KIBA, userCoordinates: FOUR_KM_FROM_KIBA });
+  const location = resolveInput({ listingPin: NEAR_KIBA, userCoordinates: FOUR_KM_FROM_KIBA });
   expect(location).toMatchObject({ ...FOUR_KM_FROM_KIBA, locationPrecision: 'userCoordinates' });
 });
 
 it('discards a pin more than 3 km from the town point', () => {
-  expect(resolve({ listingPin: FOUR_KM_FROM_KIBA })).toMatchObject({
+  expect(resolveInput({ listingPin: FOUR_KM_FROM_KIBA })).toMatchObject({
     lat: 35.673,
     locationPrecision: 'town',
   });
 });
 
 it('discards a pin outside Japan', () => {
-  expect(resolve({ address: 'somewhere', listingPin: { lat: 0, lon: 0 } }).lat).toBeNull();
+  expect(resolveInput({ address: 'somewhere', listingPin: { lat: 0, lon: 0 } }).lat).toBeNull();
 });
 
 it('discards a pin far from the municipality when the town is unknown', () => {
-  expect(resolve({ address: '江東区海の森', listingPin: OSAKA }).locationPrecision).toBe('municipality');
+  expect(resolveInput({ address: '江東区海の森', listingPin: OSAKA }).locationPrecision).toBe('municipality');
 });
 
 it('keeps the pin of a town that the table lacks', () => {
-  expect(resolve({ address: '江東区海の森', listingPin: NEAR_KIBA })).toMatchObject({
+  expect(resolveInput({ address: '江東区海の森', listingPin: NEAR_KIBA })).toMatchObject({
     town: null,
     locationPrecision: 'listingPin',
     addressIssue: 'townNotFound',
@@ -62,7 +65,7 @@ it('keeps the pin of a town that the table lacks', () => {
 });
 
 it('gives a municipality alone no coordinates', () => {
-  expect(resolve({ address: '江東区' })).toMatchObject({
+  expect(resolveInput({ address: '江東区' })).toMatchObject({
     municipalityCode: '13108',
     lat: null,
     lon: null,
@@ -71,12 +74,15 @@ it('gives a municipality alone no coordinates', () => {
 });
 
 it('gives an ambiguous address no coordinates', () => {
-  expect(resolve({ address: '京都市下京区材木町' })).toMatchObject({ lat: null, addressIssue: 'ambiguous' });
+  expect(resolveInput({ address: '京都市下京区材木町' })).toMatchObject({
+    lat: null,
+    addressIssue: 'ambiguous',
+  });
 });
 
 it('uses the town that the user selected', () => {
   const selectedTown = geocoder.geocodeAddress('中区住吉町').candidates[1];
-  expect(resolve({ address: '中区住吉町', selectedTown })).toMatchObject({
+  expect(resolveInput({ address: '中区住吉町', selectedTown })).toMatchObject({
     municipalityCode: '34101',
     lat: 34.384,
     addressIssue: null,
@@ -84,15 +90,15 @@ it('uses the town that the user selected', () => {
 });
 
 it("completes an unrecognised address with the listing's municipality", () => {
-  expect(resolve({ address: '未定', listingMunicipalityCode: '13108' }).municipalityName).toBe('江東区');
+  expect(resolveInput({ address: '未定', listingMunicipalityCode: '13108' }).municipalityName).toBe('江東区');
 });
 
 it("prefers the address's municipality to the listing's", () => {
-  expect(resolve({ listingMunicipalityCode: '27127' }).municipalityCode).toBe('13108');
+  expect(resolveInput({ listingMunicipalityCode: '27127' }).municipalityCode).toBe('13108');
 });
 
 it('ignores a listing code that is not a municipality', () => {
-  expect(resolve({ address: '未定', listingMunicipalityCode: '13999' })).toMatchObject({
+  expect(resolveInput({ address: '未定', listingMunicipalityCode: '13999' })).toMatchObject({
     municipalityCode: null,
     locationPrecision: null,
     addressIssue: 'unrecognised',
@@ -100,6 +106,6 @@ it('ignores a listing code that is not a municipality', () => {
 });
 
 it('has no location and no issue without an address', () => {
-  const location = resolve({ address: ' ', listingPin: NEAR_KIBA, listingMunicipalityCode: '13108' });
+  const location = resolveInput({ address: ' ', listingPin: NEAR_KIBA, listingMunicipalityCode: '13108' });
   expect(Object.values(location)).toEqual(Array(8).fill(null));
 });

@@ -79,13 +79,13 @@ describe('createComparisonCsv', () => {
     expect(readRecord(label, [{ [field]: '=1+1' }])).toEqual([label, '', "'=1+1"]);
   });
 
-  it('carries the disclaimer', () => {
+  it('includes the disclaimer', () => {
     expect(exportLines([{}, {}])).toContain(
       'Scores and fetched data are for reference only and are not advice on property transactions.',
     );
   });
 
-  it('carries the credit', () => {
+  it('includes the credit', () => {
     expect(exportLines([{}, {}])).toContain(
       '出典：国土交通省\u3000不動産情報ライブラリ（https://www.reinfolib.mlit.go.jp/）',
     );

@@ -88,9 +88,10 @@ describe('coordinate input', () => {
   });
 
   it('reads back every point that it formats', () => {
-    const degrees = (min, max) => fc.integer({ min: min * 1e7, max: max * 1e7 }).map((units) => units / 1e7);
+    const createDegreesArbitrary = (min, max) =>
+      fc.integer({ min: min * 1e7, max: max * 1e7 }).map((units) => units / 1e7);
     fc.assert(
-      fc.property(degrees(33, 41), degrees(136, 142), (lat, lon) => {
+      fc.property(createDegreesArbitrary(33, 41), createDegreesArbitrary(136, 142), (lat, lon) => {
         expect(parseCoordinateInput(formatCoordinates({ lat, lon })).point).toEqual({ lat, lon });
       }),
       { seed: 1 },

@@ -4,7 +4,7 @@ import { FORMATTERS } from '../../i18n/formatters';
 import { explainHazard } from './explainHazard';
 import { createDepthReading } from './readings';
 
-function explain(reading, floor, language = 'en') {
+function explainReading(reading, floor, language = 'en') {
   return explainHazard(reading, floor, createI18n(language).t, FORMATTERS[language]);
 }
 
@@ -19,17 +19,17 @@ it.each([
   ],
   [1, -1, 'Water may fill basements and parking pits. Your unit is on B1F, so it could be flooded.'],
 ])('explains flood level %d for floor %p', (level, floor, expected) => {
-  expect(explain(buildHazardReading('flood', level), floor)).toBe(expected);
+  expect(explainReading(buildHazardReading('flood', level), floor)).toBe(expected);
 });
 
 it('does not place a high floor above a depth without an upper bound', () => {
-  expect(explain(createDepthReading('tsunami', { minDepthM: 5, maxDepthM: null }), 12)).toBe(
+  expect(explainReading(createDepthReading('tsunami', { minDepthM: 5, maxDepthM: null }), 12)).toBe(
     'Water may be 5 m deep or more; no upper limit is given. Your unit is on 12F; check the depth on the official map.',
   );
 });
 
 it('joins Japanese sentences without a space', () => {
-  expect(explain(buildHazardReading('flood', 3), 2, 'ja')).toBe(
+  expect(explainReading(buildHazardReading('flood', 3), 2, 'ja')).toBe(
     '2階まで浸水するおそれがあります。この住戸は2階のため、室内が浸水する可能性があります。',
   );
 });
@@ -42,5 +42,5 @@ it.each([
   ['flood', 0, /Small rivers and overflowing drains may not be mapped/],
   ['tsunami', null, /the risk is unknown/],
 ])('explains %s at level %p', (hazard, level, expected) => {
-  expect(explain(buildHazardReading(hazard, level), 9)).toMatch(expected);
+  expect(explainReading(buildHazardReading(hazard, level), 9)).toMatch(expected);
 });

@@ -24,11 +24,12 @@ it('requires only the price, the area and the year', () => {
   });
 });
 
-it('saves a blank fee as unknown and 0 as none', () => {
-  expect(parseForm({ mgmtFeeYen: ' ', repairFundYen: '0' }).data).toMatchObject({
-    mgmtFeeYen: null,
-    repairFundYen: 0,
-  });
+it('saves a blank fee as unknown', () => {
+  expect(parseForm({ mgmtFeeYen: ' ' }).data.mgmtFeeYen).toBeNull();
+});
+
+it('saves a fee of 0 as 0', () => {
+  expect(parseForm({ repairFundYen: '0' }).data.repairFundYen).toBe(0);
 });
 
 it.each([

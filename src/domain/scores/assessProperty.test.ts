@@ -5,12 +5,12 @@ import { HAZARD_KINDS } from '../../types/hazard.types';
 import { STRUCTURES } from '../../types/property.types';
 import { assessProperty } from './assessProperty';
 
-function assessWith(publicData) {
+function assessPublicData(publicData) {
   return assessProperty(buildProperty(), publicData, EQUAL_WEIGHTS, new Date(NOW));
 }
 
 it('scores every axis of a property with complete data', () => {
-  expect(assessWith(buildPublicData({ hazardLevels: { flood: 3 } })).scores).toEqual({
+  expect(assessPublicData(buildPublicData({ hazardLevels: { flood: 3 } })).scores).toEqual({
     value: 75,
     building: 87,
     location: 88,
@@ -20,27 +20,27 @@ it('scores every axis of a property with complete data', () => {
 });
 
 it('has no value score without a median', () => {
-  expect(assessWith(buildPublicData({ market: { medianUnitPriceYen: null } })).scores.value).toBeNull();
+  expect(assessPublicData(buildPublicData({ market: { medianUnitPriceYen: null } })).scores.value).toBeNull();
 });
 
 it('does not count a hazard that is not covered', () => {
-  expect(assessWith(buildPublicData({ hazardLevels: { tsunami: null } })).knownHazardCount).toBe(4);
+  expect(assessPublicData(buildPublicData({ hazardLevels: { tsunami: null } })).knownHazardCount).toBe(4);
 });
 
 it('picks the highest level as the worst hazard', () => {
   const publicData = buildPublicData({ hazardLevels: { flood: 1, liquefaction: 3 } });
-  expect(assessWith(publicData).worstHazard.hazard).toBe('liquefaction');
+  expect(assessPublicData(publicData).worstHazard.hazard).toBe('liquefaction');
 });
 
 it('ranks a zone of unknown depth above level 0', () => {
   const publicData = buildPublicData();
   Object.assign(publicData.hazards.tsunami, { level: null, zone: { kind: 'unclassified' } });
-  expect(assessWith(publicData).worstHazard.hazard).toBe('tsunami');
+  expect(assessPublicData(publicData).worstHazard.hazard).toBe('tsunami');
 });
 
 it('compares the asking price with the estimate', () => {
   const estimate = { kind: 'available', priceYen: 56_000_000, lowYen: 50_000_000, highYen: 62_000_000 };
-  expect(assessWith(buildPublicData({ market: { estimate } })).estimateDifference).toEqual({
+  expect(assessPublicData(buildPublicData({ market: { estimate } })).estimateDifference).toEqual({
     yen: -5_600_000,
     percent: -10,
   });
