@@ -1,10 +1,10 @@
-import { mean, median } from 'd3-array';
+import { meanBy, medianBy } from 'es-toolkit';
 import { parseSalesBody } from '../../src/api/mlit/parseSales';
+import { MIN_ESTIMATE_SALE_COUNT } from '../../src/domain/estimate/estimatePrice';
 import { toListedAreaM2 } from '../../src/domain/estimate/unit';
 import { summarizeMarket } from '../../src/domain/market/marketSummary';
 import { fromQuarterIndex, QUARTERS_PER_YEAR, toQuarterIndex } from '../../src/domain/market/quarter';
 import { mergeSalesData, selectWindowSales } from '../../src/domain/market/salesWindow';
-import { MIN_ESTIMATE_SALE_COUNT } from '../../src/domain/estimate/estimatePrice';
 import { PRICE_CLASSES, type MarketSummary, type Sale, type SalesData } from '../../src/types/market.types';
 import { readSalesBodies } from './salesFiles';
 
@@ -90,17 +90,17 @@ export function calculateFigures(cases: BacktestCase[]): BacktestFigures | null 
   if (results.length === 0) return null;
   return {
     saleCount: results.length,
-    medianRuleErrorPct: toPercent(median(results, (result) => Math.abs(result.medianRuleError))),
-    estimateErrorPct: toPercent(median(results, (result) => Math.abs(result.estimateError))),
-    estimateBiasPct: toPercent(median(results, (result) => result.estimateError)),
-    rangeCoveragePct: toPercent(mean(results, (result) => Number(result.isCovered))),
+    medianRuleErrorPct: toPercent(medianBy(results, (result) => Math.abs(result.medianRuleError))),
+    estimateErrorPct: toPercent(medianBy(results, (result) => Math.abs(result.estimateError))),
+    estimateBiasPct: toPercent(medianBy(results, (result) => result.estimateError)),
+    rangeCoveragePct: toPercent(meanBy(results, (result) => Number(result.isCovered))),
     estimatedSharePct: toPercent(
-      mean(cases, ({ summary }) => Number(summary.estimate?.kind === 'available')),
+      meanBy(cases, ({ summary }) => Number(summary.estimate?.kind === 'available')),
     ),
   };
 }
 
-function toPercent(fraction = NaN): number {
+function toPercent(fraction: number): number {
   return Number((fraction * 100).toFixed(2));
 }
 
