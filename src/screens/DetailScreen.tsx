@@ -5,6 +5,7 @@ import { DetailActionBar } from '../components/detail/DetailActionBar';
 import { DetailSections } from '../components/detail/DetailSections';
 import { DetailTopBar } from '../components/detail/DetailTopBar';
 import { PropertyCover } from '../components/property/PropertyCover';
+import { useArchivedPropertyFetch } from '../hooks/useArchivedPropertyFetch';
 import { useAssessment } from '../hooks/useAssessment';
 import { useRefreshProperty } from '../hooks/useRefreshProperty';
 import type { ScreenProps } from '../types/navigation.types';
@@ -20,6 +21,7 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement | n
   const { top } = useSafeAreaInsets();
   const [isOverCover, setIsOverCover] = useState(true);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  useArchivedPropertyFetch(propertyId);
   if (assessment === null) return null;
 
   async function refreshFromPull(): Promise<void> {

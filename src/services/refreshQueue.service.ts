@@ -8,6 +8,7 @@ import {
   type Section,
 } from '../domain/publicData/sections';
 import { needsFetch } from '../domain/publicData/snapshots';
+import { isLater } from '../domain/records/timestamps';
 import type { Clock } from '../types/device.types';
 import type { HazardKind } from '../types/hazard.types';
 import type { RequestGate } from '../types/refresh.types';
@@ -19,11 +20,13 @@ const BACKGROUND_CONCURRENCY = 2;
 
 /** The stored snapshot states are the queue's only persistent state. No method rejects. */
 export interface RefreshQueue {
-  /** Starts at once, ahead of the background work. */
+  /** Starts at once, ahead of the background work. Includes an archived property. */
   fetchDueSections: (propertyId: string) => Promise<void>;
+  /** `fetchDueSections`, unless the property is archived. */
+  fetchActiveProperty: (propertyId: string) => Promise<void>;
   /** Starts at once and bypasses the cache. */
   refreshProperty: (propertyId: string) => Promise<void>;
-  /** Queues every property that has due work, and resolves when their scores have settled. */
+  /** Queues every unarchived property that has due work, and resolves when their scores have settled. */
   fetchDueProperties: () => Promise<void>;
   hasDueSections: () => boolean;
   /** Drops the work that has not started. */
@@ -40,9 +43,13 @@ export function createRefreshQueue(
   const surroundingsQueue = new PQueue({ concurrency: BACKGROUND_CONCURRENCY });
   const waitingPropertyIds = new Set<string>();
 
+  function isActive(propertyId: string): boolean {
+    return notebook.store.getState().properties[propertyId]?.status !== 'archived';
+  }
+
   function listDueSections(propertyId: string): Section[] {
     const records = findPropertyRecords(notebook.store.getState(), propertyId);
-    if (!records || records.property.status === 'archived') return [];
+    if (!records) return [];
     const now = clock.getNow();
     return listFetchableSections(records.property).filter((section) => {
       const snapshot = getSnapshot(records.publicData, section);
@@ -53,7 +60,7 @@ export function createRefreshQueue(
 
   function listDueSurroundings(propertyId: string): HazardKind[] {
     const records = findPropertyRecords(notebook.store.getState(), propertyId);
-    if (!records || records.property.status === 'archived' || !gate.canSendRequests()) return [];
+    if (!records || !gate.canSendRequests()) return [];
     return listHazardsLackingSurroundings(records.property, records.publicData);
   }
 
@@ -75,6 +82,26 @@ export function createRefreshQueue(
     queueSurroundings(propertyId);
   }
 
+  async function fetchActiveProperty(propertyId: string): Promise<void> {
+    if (isActive(propertyId)) await fetchDueSections(propertyId);
+  }
+
+  /** Properties of one municipality must be judged on the same sales. The cache answers for each of them. */
+  function queueOlderMarkets(refreshedId: string): void {
+    const { properties, publicData } = notebook.store.getState();
+    const refreshedAt = publicData[refreshedId]?.market.fetchedAt;
+    if (!refreshedAt) return;
+    for (const { id, municipalityCode } of Object.values(properties)) {
+      const fetchedAt = publicData[id]?.market.fetchedAt;
+      if (municipalityCode !== properties[refreshedId]?.municipalityCode) continue;
+      if (!fetchedAt || !isLater(refreshedAt, fetchedAt)) continue;
+      void scoreQueue.add(async () => {
+        await delay(0);
+        await sectionRefresh.refreshSections(id, ['market'], { bypassCache: false });
+      });
+    }
+  }
+
   function queueProperty(propertyId: string): void {
     if (waitingPropertyIds.has(propertyId)) return;
     waitingPropertyIds.add(propertyId);
@@ -82,12 +109,13 @@ export function createRefreshQueue(
       // Results from memory resolve in microtasks, which would keep touch events waiting.
       await delay(0);
       waitingPropertyIds.delete(propertyId);
-      await fetchDueSections(propertyId);
+      await fetchActiveProperty(propertyId);
     });
   }
 
   return {
     fetchDueSections,
+    fetchActiveProperty,
 
     async refreshProperty(propertyId) {
       const property = notebook.store.getState().properties[propertyId];
@@ -95,12 +123,13 @@ export function createRefreshQueue(
       await sectionRefresh.refreshSections(propertyId, listFetchableSections(property), {
         bypassCache: true,
       });
+      queueOlderMarkets(propertyId);
       queueSurroundings(propertyId);
     },
 
     async fetchDueProperties() {
       const dueProperties = Object.values(notebook.store.getState().properties).filter(
-        ({ id }) => listDueSections(id).length > 0 || listDueSurroundings(id).length > 0,
+        ({ id }) => isActive(id) && (listDueSections(id).length > 0 || listDueSurroundings(id).length > 0),
       );
       // Neighbours in the queue then share one parsed sales table and one fitted model.
       sortBy(dueProperties, ['municipalityCode']).forEach(({ id }) => queueProperty(id));
@@ -114,6 +143,8 @@ export function createRefreshQueue(
     },
 
     hasDueSections: () =>
-      Object.keys(notebook.store.getState().properties).some((id) => listDueSections(id).length > 0),
+      Object.keys(notebook.store.getState().properties).some(
+        (id) => isActive(id) && listDueSections(id).length > 0,
+      ),
   };
 }

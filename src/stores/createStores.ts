@@ -30,9 +30,10 @@ export function createStores(services: Services): Stores {
   }
 
   const actions: Stores['actions'] = {
-    ...createPropertyActions(services, notebook, (propertyId) => void queue.fetchDueSections(propertyId)),
+    ...createPropertyActions(services, notebook, (propertyId) => void queue.fetchActiveProperty(propertyId)),
     ...createAttachmentActions(services, notebook),
     ...createSettingsActions(services, notebook),
+    fetchDueSections: queue.fetchDueSections,
     readSales: sectionRefresh.readSales,
     completeHazardGrid: sectionRefresh.completeHazardGrid,
     deleteApiKey: connection.deleteApiKey,

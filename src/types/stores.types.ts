@@ -71,7 +71,9 @@ export interface NotebookActions {
 export interface PublicDataActions {
   /** Fetches again, bypassing the cache. Resolves when the requests settle or cannot be sent. */
   refreshProperty: (propertyId: string) => Promise<void>;
-  /** Fetches whatever is pending, failed or expired, for every property. */
+  /** Fetches whatever is pending, failed or expired for one property, archived or not. */
+  fetchDueSections: (propertyId: string) => Promise<void>;
+  /** The same for every property that is not archived. */
   retryFetches: () => Promise<void>;
   /** The cached sales of the property's municipality. Makes no request. */
   readSales: (propertyId: string) => Promise<SalesData | null>;
