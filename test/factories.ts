@@ -124,11 +124,18 @@ export function buildZoningReading(overrides = {}) {
 }
 
 /** Settled results for the pure rules. A hazard that `hazardLevels` omits is level 0. */
-export function buildPublicData({ market = {}, zoning = {}, hazardLevels = {}, ...overrides } = {}) {
+export function buildPublicData({
+  market = {},
+  zoning = {},
+  hazardLevels = {},
+  nearbyLevels = {},
+  ...overrides
+} = {}) {
   const hazards = HAZARD_KINDS.map((hazard) => {
     const level = hazard in hazardLevels ? hazardLevels[hazard] : 0;
     const state = level === null ? 'notCovered' : 'ok';
-    return [hazard, { ...buildHazardReading(hazard, level), state, fetchedAt: NOW, nearby: null }];
+    const nearby = hazard in nearbyLevels ? { worstLevel: nearbyLevels[hazard], isComplete: true } : null;
+    return [hazard, { ...buildHazardReading(hazard, level), state, fetchedAt: NOW, nearby }];
   });
   return {
     propertyId: PROPERTY_IDS[0],

@@ -146,6 +146,11 @@ describe('scores', () => {
     expect(screen.getByLabelText('Disaster: Unknown')).toBeOnTheScreen();
   });
 
+  it('marks a location score without the walk time as partial', async () => {
+    await renderDetail({ properties: [buildProperty({ walkMinutes: null })] });
+    expect(screen.getByLabelText('Location: 80')).toHaveTextContent(/partial/);
+  });
+
   it('says why there is no overall score when every weight is 0', async () => {
     await renderDetail({ settings: { weights: { value: 0, building: 0, location: 0, disaster: 0 } } });
     expect(screen.getByText(/^No overall score/)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { areHazardsPartial } from '../../domain/scores/coverage';
+import { isAxisPartial } from '../../domain/scores/coverage';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useIsNarrow } from '../../theme/useIsNarrow';
 import { SCORE_AXES, type Assessment, type ScoreAxis } from '../../types/score.types';
@@ -19,11 +19,9 @@ function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessme
   const { t } = useTranslation();
   const score = assessment.scores[axis];
   const name = t(`common.axis.${axis}`);
-  const caveats: Partial<Record<ScoreAxis, string | false>> = {
-    value: assessment.property.landTenure === 'leasehold' && t('common.tenure.leasehold'),
-    disaster: areHazardsPartial(assessment) && t('common.partial'),
-  };
-  const caveat = score !== null && caveats[axis];
+  const partialCaveat = isAxisPartial(axis, assessment) && t('common.partial');
+  const tenureCaveat = assessment.property.landTenure === 'leasehold' && t('common.tenure.leasehold');
+  const caveat = score !== null && (axis === 'value' ? tenureCaveat : partialCaveat);
   return (
     <View
       accessible

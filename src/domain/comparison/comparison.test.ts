@@ -137,6 +137,24 @@ describe('hazards', () => {
     expect(readRow('worstHazard', [{ locationPrecision: 'town' }])).toEqual(['Level 0 (town centre)']);
   });
 
+  it('does not highlight a town centre that has a higher level nearby', () => {
+    const approximate = { locationPrecision: 'town', publicData: { nearbyLevels: { flood: 3 } } };
+    expect(readRow('worstHazard', [approximate, withHazards({ flood: 1 })])).toEqual([
+      'Level 0 (town centre, level 3 nearby)',
+      'Level 1 (Flood)',
+    ]);
+  });
+
+  it('ignores the level near an exact point', () => {
+    expect(readRow('worstHazard', [{ publicData: { nearbyLevels: { flood: 3 } } }])).toEqual(['Level 0']);
+  });
+
+  it('says when the zoning was read at the town centre', () => {
+    expect(readRow('zoning', [{ locationPrecision: 'town' }])).toEqual([
+      'Residential (Category 1 residential, town centre)',
+    ]);
+  });
+
   it('highlights the higher disaster score when both lack the same hazard', () => {
     const columns = [withHazards({ tsunami: null }), withHazards({ tsunami: null, flood: 2 })];
     expect(readRow('disaster', columns)).toEqual(['100 (partial) *', '84 (partial)']);

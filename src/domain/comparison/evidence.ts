@@ -5,7 +5,8 @@ import type { Assessment } from '../../types/score.types';
 import { listMarkedTopics } from '../checklist/checklist';
 import { describeFlag, describeUnknownChecks } from '../flags/describeFlag';
 import { runChecks } from '../flags/flags';
-import { describeHazardZone } from '../hazards/describeHazard';
+import { describeHazardZone, describeNearby } from '../hazards/describeHazard';
+import { isWorseNearby } from '../hazards/pointAccuracy';
 
 type ListLines = (assessment: Assessment, context: ComparisonContext) => string[];
 
@@ -29,10 +30,15 @@ const listEstimateLines: ListLines = ({ publicData, estimateDifference }, { t, f
   ];
 };
 
-const listHazardLines: ListLines = ({ publicData: { hazards } }, { t }) =>
-  HAZARD_KINDS.map((hazard) =>
-    t('share.line', { label: t(`hazards.names.${hazard}`), value: describeHazardZone(hazards[hazard], t) }),
-  );
+const listHazardLines: ListLines = ({ property, publicData }, { t }) =>
+  HAZARD_KINDS.map((hazard) => {
+    const info = publicData.hazards[hazard];
+    const text = describeHazardZone(info, t);
+    const isWorse = isWorseNearby(info, property.locationPrecision);
+    const remarks = isWorse && info.nearby ? describeNearby(hazard, info.nearby, t) : null;
+    const value = remarks === null ? text : t('compare.withRemarks', { text, remarks });
+    return t('share.line', { label: t(`hazards.names.${hazard}`), value });
+  });
 
 const listConcernLines: ListLines = ({ property }, { t }) =>
   listMarkedTopics(property.checklist, 'concern').map((topic) => t(`checklist.topics.${topic}`));

@@ -1,33 +1,7 @@
 import type { Cell, ComparisonContext, RowDefinition } from '../../types/comparison.types';
-import { HAZARD_KINDS } from '../../types/hazard.types';
 import { SCORE_AXES, type Assessment, type ScoreAxis } from '../../types/score.types';
-import { getZoningGroup } from '../hazards/zoningGroup';
-import { calculateBuildingSubScores, calculateLocationSubScores } from '../scores/axisScores';
+import { listMissingInputs } from '../scores/coverage';
 import { createUnknownCell, listMarketCaveats, listOutOfDateCaveat, listPartialCaveat } from './cells';
-
-function listNullKeys(inputs: Record<string, number | null>): string[] {
-  return Object.keys(inputs).filter((name) => inputs[name] === null);
-}
-
-export function listMissingHazards({ publicData }: Assessment): string[] {
-  return HAZARD_KINDS.filter((hazard) => publicData.hazards[hazard].level === null);
-}
-
-function listMissingInputs(axis: ScoreAxis, assessment: Assessment): string[] {
-  const { property, publicData, ageYears } = assessment;
-  switch (axis) {
-    case 'value':
-      return listNullKeys({ median: publicData.market.medianUnitPriceYen });
-    case 'building':
-      return listNullKeys(calculateBuildingSubScores(property, ageYears));
-    case 'location':
-      return listNullKeys(
-        calculateLocationSubScores(property.walkMinutes, getZoningGroup(publicData.zoning.useDistrictId)),
-      );
-    case 'disaster':
-      return listMissingHazards(assessment);
-  }
-}
 
 function listSourceCaveats(axis: ScoreAxis, assessment: Assessment, context: ComparisonContext): string[] {
   if (axis === 'value') return listMarketCaveats(assessment, context);

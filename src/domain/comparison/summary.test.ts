@@ -21,6 +21,14 @@ describe('createPropertySummary', () => {
     ]);
   });
 
+  it('states a deeper flood near a town centre', () => {
+    const lines = summarizeProperty({
+      locationPrecision: 'town',
+      publicData: { nearbyLevels: { flood: 3 } },
+    });
+    expect(lines).toContain('・Flood: Outside mapped zones (Up to 3–5 m within 300 m)');
+  });
+
   it('states the price in full', () => {
     expect(summarizeProperty({ askingPriceYen: 123_450_000 }, { language: 'ja' })).toContain(
       '販売価格：1億2,345万円',

@@ -74,6 +74,7 @@ export const compare = {
     outOfDate: 'out of date',
     leasehold: 'leasehold',
     townCentre: 'town centre',
+    nearbyLevel: 'level {{level}} nearby',
     unknownChecks: '{{checkCount}} unknown',
   },
   assumptions: {

@@ -76,6 +76,7 @@ export const compare: typeof english = {
     outOfDate: '古いデータ',
     leasehold: '借地権',
     townCentre: '町の代表点',
+    nearbyLevel: '周辺にレベル{{level}}',
     unknownChecks: '不明{{checkCount}}件',
   },
   assumptions: {
