@@ -10,7 +10,8 @@ export type Flag =
 export const CHECK_TOPICS = ['water', 'seismic', 'tenure', 'reserve', 'taxArea'] as const;
 export type CheckTopic = (typeof CHECK_TOPICS)[number];
 
-export type MissingInput = 'landTenure' | 'repairFundYen' | 'totalFloors' | 'floor' | 'hazardData';
+export type MissingInput =
+  'landTenure' | 'repairFundYen' | 'totalFloors' | 'floor' | 'exactPoint' | 'hazardData';
 
 export type CheckOutcome =
   | { status: 'flagged'; flag: Flag }

@@ -151,3 +151,23 @@ describe('water reaching the floor', () => {
     ]);
   });
 });
+
+describe('3–5 m of water near a point that is outside the zones', () => {
+  function listUnknownChecks(overrides) {
+    return runChecks(buildProperty(overrides), buildPublicData({ nearbyLevels: { flood: 3 } })).unknownChecks;
+  }
+
+  it.each([2, null])('leaves floor %p unknown at a town centre', (floor) => {
+    expect(listUnknownChecks({ locationPrecision: 'town', floor })).toEqual([
+      { topic: 'water', missingInput: 'exactPoint' },
+    ]);
+  });
+
+  it('does not concern a floor above it', () => {
+    expect(listUnknownChecks({ locationPrecision: 'town', floor: 3 })).toEqual([]);
+  });
+
+  it('does not concern an exact point', () => {
+    expect(listUnknownChecks({ locationPrecision: 'listingPin', floor: 2 })).toEqual([]);
+  });
+});

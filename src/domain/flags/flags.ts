@@ -9,8 +9,10 @@ import {
 import { CHECK_TOPICS } from '../../types/flag.types';
 import type { CheckOutcome, CheckResults, CheckTopic, Flag, MissingInput } from '../../types/flag.types';
 import type { HazardKind } from '../../types/hazard.types';
-import type { PropertyFacts } from '../../types/property.types';
+import type { PropertyDetails, PropertyFacts } from '../../types/property.types';
 import type { PublicData } from '../../types/publicData.types';
+import { DEPTH_BANDS_BY_LEVEL } from '../hazards/depthBand';
+import { isWorseNearby } from '../hazards/pointAccuracy';
 import { canWaterReachFloor } from '../hazards/waterReach';
 
 const WATER_HAZARDS: HazardKind[] = ['flood', 'stormSurge', 'tsunami'];
@@ -31,7 +33,22 @@ export function listHazardsOfUnknownDepth({ hazards }: PublicData): HazardKind[]
   });
 }
 
-function checkWaterReach({ floor }: PropertyFacts, publicData: PublicData): CheckOutcome {
+/** Whether the point is approximate and deeper water near it could reach the unit. */
+function canNearbyWaterReach(
+  { floor, locationPrecision }: PropertyDetails,
+  { hazards }: PublicData,
+): boolean {
+  return WATER_HAZARDS.some((hazard) => {
+    const nearbyLevel = hazards[hazard].nearby?.worstLevel;
+    if (!nearbyLevel || !isWorseNearby(hazards[hazard], locationPrecision)) return false;
+    return (
+      floor === null || canWaterReachFloor({ kind: 'depth', ...DEPTH_BANDS_BY_LEVEL[nearbyLevel] }, floor)
+    );
+  });
+}
+
+function checkWaterReach(property: PropertyDetails, publicData: PublicData): CheckOutcome {
+  const { floor } = property;
   const depthZones = WATER_HAZARDS.flatMap((hazard) => {
     const { zone } = publicData.hazards[hazard];
     return zone?.kind === 'depth' ? [{ hazard, zone }] : [];
@@ -43,6 +60,7 @@ function checkWaterReach({ floor }: PropertyFacts, publicData: PublicData): Chec
       .map(({ hazard }) => hazard);
     if (hazards.length > 0) return createFlaggedOutcome({ kind: 'waterReach', floor, hazards });
   }
+  if (canNearbyWaterReach(property, publicData)) return createUnknownOutcome('exactPoint');
   return listHazardsOfUnknownDepth(publicData).length > 0 ? createUnknownOutcome('hazardData') : NOT_FLAGGED;
 }
 
@@ -83,7 +101,7 @@ function checkTaxArea({ areaM2 }: PropertyFacts): CheckOutcome {
   return createFlaggedOutcome({ kind: 'nearTaxArea', areaM2, thresholdM2: match.thresholdM2 });
 }
 
-const CHECKS: Record<CheckTopic, (property: PropertyFacts, publicData: PublicData) => CheckOutcome> = {
+const CHECKS: Record<CheckTopic, (property: PropertyDetails, publicData: PublicData) => CheckOutcome> = {
   water: checkWaterReach,
   seismic: checkSeismicStandard,
   tenure: checkTenure,
@@ -92,7 +110,7 @@ const CHECKS: Record<CheckTopic, (property: PropertyFacts, publicData: PublicDat
 };
 
 /** Each topic appears in exactly one of the three lists. */
-export function runChecks(property: PropertyFacts, publicData: PublicData): CheckResults {
+export function runChecks(property: PropertyDetails, publicData: PublicData): CheckResults {
   const results: CheckResults = { flags: [], unknownChecks: [], notFlaggedTopics: [] };
   for (const topic of CHECK_TOPICS) {
     const outcome = CHECKS[topic](property, publicData);

@@ -27,6 +27,8 @@ export const flags = {
     repairFundYen: 'The monthly repair reserve isn’t recorded.',
     totalFloors: 'The guideline is higher for towers, and the number of floors isn’t recorded.',
     floor: 'The building is in a mapped water zone, and the unit’s floor isn’t recorded.',
+    exactPoint:
+      'Deeper water is mapped near the town centre, and the building’s coordinates aren’t recorded.',
     hazardData: '{{hazards}}: no depth is known here. See the local hazard map.',
   },
   kinds: {

@@ -30,6 +30,7 @@ export const flags: typeof english = {
     repairFundYen: '月々の修繕積立金が未入力です。',
     totalFloors: 'タワーマンションは目安が高くなりますが、建物の階数が未入力です。',
     floor: '浸水想定区域内ですが、所在階が未入力です。',
+    exactPoint: '町の代表点の周辺により深い浸水想定区域がありますが、建物の座標が未入力です。',
     hazardData: '{{hazards}}の浸水深が不明です。自治体のハザードマップで確認してください。',
   },
   kinds: {
