@@ -73,13 +73,16 @@ describe('parsePriceInput', () => {
     ['1億2000', 120_000_000],
     ['1.2億', 120_000_000],
     ['2億円', 200_000_000],
+    ['5千万', 50_000_000],
+    ['4千980万円', 49_800_000],
+    ['1億2千万円', 120_000_000],
     ['49,800,000円', 49_800_000],
     ['￥49,800,000', 49_800_000],
   ])('reads %j as %d yen', (text, expected) => {
     expect(parsePriceInput(text)).toBe(expected);
   });
 
-  it.each(['', '万円', '円', '-4980', '2000万1億', '未定'])('refuses %j', (text) => {
+  it.each(['', '万円', '円', '-4980', '2000万1億', '4.5千万', '未定'])('refuses %j', (text) => {
     expect(parsePriceInput(text)).toBeNull();
   });
 });
@@ -88,9 +91,15 @@ it.each([
   ['15,000', 15_000],
   ['1万5000円', 15_000],
   ['1.5万', 15_000],
+  ['1万5千円', 15_000],
+  ['1万5000円／月', 15_000],
   ['0', 0],
 ])('reads the fee %j as %d yen', (text, expected) => {
   expect(parseYenInput(text)).toBe(expected);
+});
+
+it.each(['1.5', '15.000'])('refuses the fractional fee %j', (text) => {
+  expect(parseYenInput(text)).toBeNull();
 });
 
 describe('parseYearInput', () => {

@@ -10,6 +10,8 @@ const DECIMAL = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+`;
 const UNIT_SUFFIX = 'm2|平米|平方メートル|sqm|円|yen|階建て?|階|f|分|min|年|years?|月|%';
 const NUMBER_PATTERN = new RegExp(`^(-)?(${DECIMAL})(?:${UNIT_SUFFIX})?$`);
 const YEN_PATTERN = new RegExp(`^¥?(?:(${DECIMAL})億)?(?:(${DECIMAL})万)?(${DECIMAL})?(?:円|yen)?$`);
+/** `5千` or `4千980`, at the start of a group of four digits. */
+const THOUSANDS_PATTERN = /(^|[¥億万])(\d)千(\d{0,3})(?!\d)/g;
 const EXPLICIT_YEN_PATTERN = /[¥万円]|yen/;
 const ERA_YEAR_PATTERN = /^(昭和|平成|令和|[昭平令shr])\.?(\d{1,2}|元)年?$/;
 
@@ -55,17 +57,26 @@ export function parseFloorInput(text: string): number | null {
   return parseIntegerInput(normalizeNumberText(text).replace(/^(?:b|地下)/, '-'));
 }
 
+function expandThousands(normalizedText: string): string {
+  return normalizedText.replace(
+    THOUSANDS_PATTERN,
+    (_match, prefix: string, thousands: string, rest: string) => prefix + thousands + rest.padStart(3, '0'),
+  );
+}
+
 function parseAmount(normalizedText: string, yenPerBareUnit: number): number | null {
-  const [, oku, man, bare] = YEN_PATTERN.exec(normalizedText) ?? [];
+  const [, oku, man, bare] = YEN_PATTERN.exec(expandThousands(normalizedText)) ?? [];
   if (oku === undefined && man === undefined && bare === undefined) return null;
+  // Yen have no fraction: a fee of `1.5` or `15.000` would otherwise be saved as ¥2 or ¥15.
+  if (yenPerBareUnit === 1 && bare?.includes('.')) return null;
   return Math.round(
     parseDecimal(oku) * YEN_PER_OKU + parseDecimal(man) * YEN_PER_MAN + parseDecimal(bare) * yenPerBareUnit,
   );
 }
 
-/** Returns yen. A bare number is yen: `15,000`, `¥15000` and `1万5000円` are equal. */
+/** Returns yen. A bare number is yen: `15,000`, `¥15000`, `1万5千円` and `1万5000円／月` are equal. */
 export function parseYenInput(text: string): number | null {
-  return parseAmount(normalizeNumberText(text), 1);
+  return parseAmount(normalizeNumberText(text).replace(/\/月$/, ''), 1);
 }
 
 /** Returns yen. A bare number is 万円: `12,000`, `1億2000`, `1.2億` and `¥120,000,000` are equal. */
