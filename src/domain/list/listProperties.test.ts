@@ -44,7 +44,9 @@ describe('searching', () => {
   it.each([
     ['ignores width and case', 'park'],
     ['matches half-width kana', 'ﾀﾜｰ'],
+    ['matches katakana typed as hiragana', 'たわー'],
     ['matches the address', '江東区'],
+    ['matches a chome typed with a digit', '木場3丁目'],
     ['requires every word, in any order', '木場\u3000タワー'],
   ])('%s', (_description, searchText) => {
     expect(listNames(assessments, { searchText })).toEqual(['Ｐａｒｋ タワー']);
