@@ -72,6 +72,31 @@ describe('the price history', () => {
   });
 });
 
+describe('a changed address of a property with entered coordinates', () => {
+  const property = {
+    ...IMPORTED_PROPERTY,
+    address: '東京都江東区木場２',
+    locationPrecision: 'userCoordinates',
+  };
+
+  it('keeps the coordinates when only the suggested changes are applied', async () => {
+    const services = await checkListing('priceCut', property);
+    await pressButton(/^Update \d/);
+
+    expect(await loadProperty(services)).toMatchObject({
+      askingPriceYen: 71_800_000,
+      locationPrecision: 'userCoordinates',
+    });
+  });
+
+  it('warns that approving the address discards the coordinates', async () => {
+    await checkListing('priceCut', property);
+    await pressByRole('checkbox', /^Address/);
+
+    expect(screen.getByText(/discards the coordinates/)).toBeOnTheScreen();
+  });
+});
+
 describe('"Check listing again"', () => {
   it('makes one request', async () => {
     const { listingClient } = await checkListing('priceCut');

@@ -32,6 +32,8 @@ export function ListingChangesSheet({
   const schema = useMemo(() => createPropertyFormSchema(geocoder, today), [geocoder, today]);
   const result = schema.safeParse(applyListingChanges(geocoder, property, listing, approvedFields));
   const errorMessage = useFormErrorMessage(result.error?.issues[0]?.message);
+  const discardsCoordinates =
+    property.locationPrecision === 'userCoordinates' && approvedFields.includes('address');
 
   async function saveChanges(): Promise<void> {
     if (!result.success) return;
@@ -55,6 +57,7 @@ export function ListingChangesSheet({
           />
         ))}
       </DividedList>
+      {discardsCoordinates && <Notice tone="accent" message={t('priceHistory.check.coordinatesDiscarded')} />}
       {errorMessage !== undefined && <Notice tone="negative" message={errorMessage} />}
       <Button
         label={t('priceHistory.check.apply', { count: approvedFields.length })}

@@ -23,6 +23,8 @@ function isSameValue(first: string | number | null, second: string | number | nu
 }
 
 function isUserValue(property: PropertyDetails, field: FactField): boolean {
+  // A new address discards the coordinates that the user entered.
+  if (field === 'address' && property.locationPrecision === 'userCoordinates') return true;
   if (field === 'name' && property.name === generateName(property)) return false;
   return !isSameValue(property[field], null) && !property.autoFields.includes(field);
 }

@@ -22,6 +22,7 @@ export const priceHistory = {
     changedMessage: 'Choose what to update. Nothing else is changed.',
     change: '{{label}}: from {{savedValue}} to {{listedValue}}',
     userValue: 'Entered by you',
+    coordinatesDiscarded: 'Updating the address discards the coordinates that you entered.',
     blank: 'Blank',
     apply_one: 'Update {{count}} field',
     apply_other: 'Update {{count}} fields',

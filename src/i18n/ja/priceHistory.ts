@@ -23,6 +23,7 @@ export const priceHistory: typeof english = {
     changedMessage: '反映する項目を選んでください。選んだ項目以外は変更しません。',
     change: '{{label}}：{{savedValue}}から{{listedValue}}へ',
     userValue: '手入力した項目',
+    coordinatesDiscarded: '住所を更新すると、入力した座標は削除されます。',
     blank: '未入力',
     apply_one: '{{count}}項目を反映',
     apply_other: '{{count}}項目を反映',
