@@ -1,5 +1,5 @@
 import { chunk, groupBy, trimEnd } from 'es-toolkit';
-import { selectNewer } from '../domain/records/mergeRecords';
+import { selectNewerById } from '../domain/records/mergeRecords';
 import type { KeyValueStorage } from '../types/device.types';
 import type { NotebookRecords, UnreadableRecord } from '../types/notebook.types';
 import type { PropertyStore } from '../types/propertyStore.types';
@@ -63,7 +63,7 @@ export function createPropertyStore(storage: KeyValueStorage): PropertyStore {
         items.push(...(await runInSlices(decoding)).flat());
       }
       // A primary key that became readable again competes with its alternate key.
-      return selectNewer([], items, kind.getId);
+      return selectNewerById([], items, kind.getId);
     }
 
     const records = {

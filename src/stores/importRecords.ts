@@ -1,6 +1,6 @@
 import { keyBy } from 'es-toolkit';
 import { reconcilePublicData } from '../domain/publicData/pendingPublicData';
-import { selectNewer, selectNewerRecords } from '../domain/records/mergeRecords';
+import { selectNewerById, selectNewerRecords } from '../domain/records/mergeRecords';
 import { pruneCompareIds } from '../domain/records/settings';
 import { type PhotoServices, writeImportedFiles, writeWithFileRollback } from '../services/photos.service';
 import type { NotebookRecords } from '../types/notebook.types';
@@ -18,7 +18,7 @@ function selectNewerPublicData(
     const property = properties[publicData.propertyId];
     return property !== undefined && reconcilePublicData(property, publicData) === publicData;
   }
-  return selectNewer(
+  return selectNewerById(
     existing.filter(matchesProperty),
     incoming.filter(matchesProperty),
     ({ propertyId }) => propertyId,

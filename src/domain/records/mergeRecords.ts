@@ -5,7 +5,7 @@ import type { Settings } from '../../types/settings.types';
 import { isLater } from './timestamps';
 
 /** The records of `candidates` that are new or newer, and at most one for each id. */
-export function selectNewer<Item extends { updatedAt: string }>(
+export function selectNewerById<Item extends { updatedAt: string }>(
   existing: Item[],
   candidates: Item[],
   getId: (item: Item) => string,
@@ -26,7 +26,7 @@ function selectNewerAttachments<Item extends Note | Photo>(existing: Item[], can
   const unmoved = candidates.filter(
     ({ id, propertyId }) => (propertyIdsById.get(id) ?? propertyId) === propertyId,
   );
-  return selectNewer(existing, unmoved, ({ id }) => id);
+  return selectNewerById(existing, unmoved, ({ id }) => id);
 }
 
 function selectNewerSettings(existing: NotebookRecords, incoming: Settings | null): Settings | null {
@@ -42,10 +42,10 @@ export function selectNewerRecords(existing: NotebookRecords, incoming: Notebook
   const propertyIds = new Set([...existing.properties, ...incoming.properties].map(({ id }) => id));
   const hasProperty = ({ propertyId }: { propertyId: string }) => propertyIds.has(propertyId);
   return {
-    properties: selectNewer(existing.properties, incoming.properties, ({ id }) => id),
+    properties: selectNewerById(existing.properties, incoming.properties, ({ id }) => id),
     notes: selectNewerAttachments(existing.notes, incoming.notes.filter(hasProperty)),
     photos: selectNewerAttachments(existing.photos, incoming.photos.filter(hasProperty)),
-    publicData: selectNewer(
+    publicData: selectNewerById(
       existing.publicData,
       incoming.publicData.filter(hasProperty),
       ({ propertyId }) => propertyId,
