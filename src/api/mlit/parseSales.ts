@@ -1,6 +1,6 @@
-import { max } from 'd3-array';
 import { memoize } from 'es-toolkit';
 import { z } from 'zod';
+import { findLatestQuarter } from '../../domain/market/quarter';
 import { parseStructure } from '../../domain/property/structure';
 import type { PriceClass, Sale, SalesData } from '../../types/market.types';
 import { PublicDataError } from '../../utils/errors';
@@ -63,7 +63,7 @@ function* convertBody(body: string): Steps<SalesData> {
   const rows = yield* mapInSteps(data, (row) => validateValue(rowSchema, row), ROWS_PER_STEP);
   const sales = yield* mapInSteps(rows, parseSale, ROWS_PER_STEP);
   return {
-    latestQuarter: max(rows, (row) => parseQuarter(row.Period)) ?? null,
+    latestQuarter: findLatestQuarter(rows.map((row) => parseQuarter(row.Period))),
     sales: sales.filter((sale) => sale !== null),
   };
 }

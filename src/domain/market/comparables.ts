@@ -5,7 +5,7 @@ import { selectWindowSales } from './salesWindow';
 export const MIN_COMPARABLE_COUNT = 5;
 export const BUILT_YEAR_TOLERANCE = 10;
 
-export interface Comparables {
+interface Comparables {
   /** `null` when there is no comparable. */
   priceClass: PriceClass | null;
   sales: Sale[];

@@ -13,3 +13,12 @@ export function fromQuarterIndex(quarterIndex: number): string {
 export function getQuarterIndex(date: Date): number {
   return date.getFullYear() * QUARTERS_PER_YEAR + Math.floor(date.getMonth() / MONTHS_PER_QUARTER);
 }
+
+/** Quarters such as `2025Q4` sort as text. `null` when `quarters` has none. */
+export function findLatestQuarter(quarters: (string | null)[]): string | null {
+  let latestQuarter: string | null = null;
+  for (const quarter of quarters) {
+    if (quarter !== null && (latestQuarter === null || quarter > latestQuarter)) latestQuarter = quarter;
+  }
+  return latestQuarter;
+}

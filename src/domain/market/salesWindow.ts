@@ -1,10 +1,9 @@
-import { max } from 'd3-array';
 import dayjs from 'dayjs';
 import { range } from 'es-toolkit';
 import type { PriceClass, Sale, SalesData } from '../../types/market.types';
-import { fromQuarterIndex, toQuarterIndex } from './quarter';
+import { findLatestQuarter, fromQuarterIndex, toQuarterIndex } from './quarter';
 
-export const WINDOW_QUARTER_COUNT = 8;
+const WINDOW_QUARTER_COUNT = 8;
 
 /** The ministry publishes a year's first quarter in late July, so no earlier request for it can succeed. */
 const FIRST_PUBLICATION_LAG_MONTHS = 6;
@@ -17,7 +16,7 @@ export function getSalesYears(today: Date): number[] {
 
 export function mergeSalesData(years: SalesData[]): SalesData {
   return {
-    latestQuarter: max(years, (year) => year.latestQuarter) ?? null,
+    latestQuarter: findLatestQuarter(years.map((year) => year.latestQuarter)),
     sales: years.flatMap((year) => year.sales),
   };
 }
