@@ -8,6 +8,7 @@ import type { PhotoFiles, SharedFile } from '../types/device.types';
 import type { Photo } from '../types/property.types';
 import type { Scores } from '../types/score.types';
 import type { Services } from '../types/services.types';
+import { runInSlices, type Steps } from '../utils/timeSlices';
 
 interface ExportOptions {
   notices: string[];
@@ -52,13 +53,14 @@ async function readPhotos(photoFiles: PhotoFiles, photos: Photo[]): Promise<Map<
   return photoContents;
 }
 
-function calculateExportScores(contents: ExportContents, today: Date): Map<string, Scores> {
+function* calculateExportScores(contents: ExportContents, today: Date): Steps<Map<string, Scores>> {
   const publicDataById = new Map(contents.publicData.map((data) => [data.propertyId, data]));
   const scores = new Map<string, Scores>();
   for (const property of contents.properties) {
     const publicData = publicDataById.get(property.id);
     if (!publicData || !contents.settings) continue;
     scores.set(property.id, assessProperty(property, publicData, contents.settings.weights, today).scores);
+    yield;
   }
   return scores;
 }
@@ -70,7 +72,7 @@ export async function prepareExport(
 ): Promise<PreparedExport> {
   const now = clock.getNow();
   const exportedAt = now.toISOString();
-  const scores = calculateExportScores(contents, now);
+  const scores = await runInSlices(calculateExportScores(contents, now));
   const byteCounts = await measurePhotos(
     photoFiles,
     contents.photos,

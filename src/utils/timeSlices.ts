@@ -11,10 +11,11 @@ export async function runInSlices<Result>(steps: Steps<Result>): Promise<Result>
   let sliceStartMs = Date.now();
   for (;;) {
     const step = steps.next();
+    if (Date.now() - sliceStartMs >= SLICE_MS) {
+      await delay(0);
+      sliceStartMs = Date.now();
+    }
     if (step.done) return step.value;
-    if (Date.now() - sliceStartMs < SLICE_MS) continue;
-    await delay(0);
-    sliceStartMs = Date.now();
   }
 }
 

@@ -37,12 +37,15 @@ export async function estimatePrice(
 ): Promise<PriceEstimate> {
   if (!estimatorCache.has(salesData)) estimatorCache.set(salesData, runInSlices(createEstimator(salesData)));
   const estimator = await estimatorCache.get(salesData);
-  if (!estimator) return { kind: 'tooFewSales' };
+  return estimator ? runInSlices(applyEstimator(estimator, subject, today)) : { kind: 'tooFewSales' };
+}
 
+function* applyEstimator(estimator: Estimator, subject: MarketSubject, today: Date): Steps<PriceEstimate> {
   const { priceClass, latestQuarterIndex, units, model, holdoutErrors } = estimator;
   const forecastQuarters = clamp(getQuarterIndex(today) - latestQuarterIndex, 0, MAX_FORECAST_QUARTERS);
   const unit = createSubjectUnit(subject, priceClass, latestQuarterIndex + forecastQuarters);
   if (!isInsideDataRange(unit, units)) return { kind: 'outsideDataRange' };
+  yield;
 
   const { logUnitPrice, errorScale } = predictPrice(model, unit);
   const priceYen = Math.exp(logUnitPrice) * unit.areaM2;

@@ -1,9 +1,20 @@
-import type { Unit } from './unit';
+import type { Structure } from '../../types/property.types';
+
+/** The facts by which units are grouped. */
+export interface PeerFacts {
+  districtKey: string | null;
+  /** On the scale of the price class that the model is fitted to. */
+  areaM2: number;
+  builtYear: number;
+  structure: Structure | null;
+  /** The 3 of 3LDK. */
+  roomCount: number | null;
+}
 
 /** A way to group the sales of one district. Each group gets a premium over the municipality's price curve. */
 export interface Grouping {
   /** Equal for the units of one group. */
-  getKey: (unit: Unit) => string | number;
+  getKey: (unit: PeerFacts) => string | number;
   /** The premium is averaged as if the group also had this many sales with no premium. */
   priorSaleCount: number;
 }
@@ -12,7 +23,7 @@ export interface Grouping {
 const MIN_FAMILY_AREA_M2 = 40;
 const AREA_STEP_M2 = 5;
 
-function getSizeClass(unit: Unit): string {
+function getSizeClass(unit: PeerFacts): string {
   return unit.areaM2 < MIN_FAMILY_AREA_M2 ? 'studio' : 'family';
 }
 
@@ -27,7 +38,8 @@ export const GROUPINGS: Grouping[] = [
   { getKey: (unit) => `${unit.builtYear} ${Math.round(unit.areaM2 / AREA_STEP_M2)}`, priorSaleCount: 4 },
 ];
 
-/** `null` when the district is unknown: such a unit has no peers. */
-export function getGroupKey(grouping: Grouping, unit: Unit): string | null {
-  return unit.districtKey === null ? null : `${unit.districtKey} ${grouping.getKey(unit)}`;
+/** One key for each of `GROUPINGS`, or none when the district is unknown: such a unit has no peers. */
+export function getGroupKeys(unit: PeerFacts): string[] {
+  if (unit.districtKey === null) return [];
+  return GROUPINGS.map((grouping) => `${unit.districtKey} ${grouping.getKey(unit)}`);
 }

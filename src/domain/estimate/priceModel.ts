@@ -1,7 +1,7 @@
-import { clamp, meanBy, sumBy } from 'es-toolkit';
+import { chunk, clamp, meanBy, sumBy } from 'es-toolkit';
 import { CholeskyDecomposition, Matrix, WrapperMatrix1D } from 'ml-matrix';
 import { mapInSteps, type Steps } from '../../utils/timeSlices';
-import { getGroupKey, type Grouping, GROUPINGS } from './peerGroups';
+import { type Grouping, GROUPINGS } from './peerGroups';
 import { calculateTermValues, TERM_PENALTIES } from './priceTerms';
 import { type SoldUnit, type Unit, UNITS_PER_STEP } from './unit';
 
@@ -44,7 +44,9 @@ export function* fitPriceModel(units: SoldUnit[]): Steps<PriceModel> {
   const referenceQuarterIndex = meanBy(units, (unit) => unit.quarterIndex);
   const baseLevel = meanBy(units, (unit) => unit.logUnitPrice);
   const observations = units.map((unit) => ({ unit, residual: unit.logUnitPrice - baseLevel }));
-  const groupTables = yield* mapInSteps(GROUPINGS, (grouping) => createGroupTable(grouping, observations));
+  const groupTables = yield* mapInSteps(GROUPINGS, (grouping, index) =>
+    createGroupTable(grouping, index, observations),
+  );
   const curve = yield* createCurve(units, referenceQuarterIndex);
 
   // The curve starts without the Huber threshold, because at first most sales are far from it.
@@ -61,12 +63,12 @@ export function predictPrice(model: PriceModel, unit: Unit): Prediction {
   let logUnitPrice =
     model.baseLevel + sumBy(termValues, (value, index) => value * model.coefficients.get(index, 0));
   let errorVariance = 1;
-  for (const { grouping, groups } of model.groupTables) {
-    const key = getGroupKey(grouping, unit);
-    const group = key === null ? undefined : groups.get(key);
+  model.groupTables.forEach(({ grouping, groups }, groupingIndex) => {
+    const key = unit.groupKeys[groupingIndex];
+    const group = key === undefined ? undefined : groups.get(key);
     logUnitPrice += group?.premium ?? 0;
     errorVariance += 1 / ((group?.members.length ?? 0) + grouping.priorSaleCount);
-  }
+  });
   return { logUnitPrice, errorScale: Math.sqrt(errorVariance) };
 }
 
@@ -80,14 +82,18 @@ interface Curve {
 
 function* createCurve(units: SoldUnit[], referenceQuarterIndex: number): Steps<Curve> {
   const termValues = new Matrix(TERM_PENALTIES.length, units.length);
-  yield* mapInSteps(
-    units,
-    (unit, index) => termValues.setColumn(index, calculateTermValues(unit, referenceQuarterIndex)),
-    UNITS_PER_STEP,
-  );
+  const normalMatrix = Matrix.diag(TERM_PENALTIES);
+  yield* mapInSteps(chunk(units, UNITS_PER_STEP), (blockUnits, blockIndex) => {
+    const block = new Matrix(TERM_PENALTIES.length, blockUnits.length);
+    blockUnits.forEach((unit, index) =>
+      block.setColumn(index, calculateTermValues(unit, referenceQuarterIndex)),
+    );
+    termValues.setSubMatrix(block, 0, blockIndex * UNITS_PER_STEP);
+    normalMatrix.add(block.mmulByTranspose());
+  });
   return {
     termValues,
-    solver: new CholeskyDecomposition(termValues.mmulByTranspose().add(Matrix.diag(TERM_PENALTIES))),
+    solver: new CholeskyDecomposition(normalMatrix),
     coefficients: Matrix.zeros(TERM_PENALTIES.length, 1),
   };
 }
@@ -110,11 +116,15 @@ function* updateCurve(curve: Curve, observations: Observation[], maxResidual: nu
   yield;
 }
 
-function createGroupTable(grouping: Grouping, observations: Observation[]): GroupTable {
+function createGroupTable(
+  grouping: Grouping,
+  groupingIndex: number,
+  observations: Observation[],
+): GroupTable {
   const groups = new Map<string, PeerGroup>();
   for (const observation of observations) {
-    const key = getGroupKey(grouping, observation.unit);
-    if (key === null) continue;
+    const key = observation.unit.groupKeys[groupingIndex];
+    if (key === undefined) continue;
     const group = groups.get(key);
     if (group) group.members.push(observation);
     else groups.set(key, { members: [observation], premium: 0 });

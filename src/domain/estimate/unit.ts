@@ -1,17 +1,12 @@
 import type { MarketSubject, PriceClass, Sale } from '../../types/market.types';
-import type { Structure } from '../../types/property.types';
 import { toQuarterIndex } from '../market/quarter';
 import { getDistrictKey } from '../market/similarity';
+import { getGroupKeys, type PeerFacts } from './peerGroups';
 
 /** What the price model knows about a unit: the facts that both a sale and a listing state. */
-export interface Unit {
-  districtKey: string | null;
-  /** On the scale of the price class that the model is fitted to. */
-  areaM2: number;
-  builtYear: number;
-  structure: Structure | null;
-  /** The 3 of 3LDK. */
-  roomCount: number | null;
+export interface Unit extends PeerFacts {
+  /** Stored because both fits look them up, and building them is slow. */
+  groupKeys: string[];
   /** When the unit is sold. */
   quarterIndex: number;
 }
@@ -44,7 +39,7 @@ function parseRoomCount(layout: string | null): number | null {
 }
 
 export function createSoldUnit(sale: Sale): SoldUnit {
-  return {
+  const unit = {
     districtKey: getDistrictKey(sale.district) || null,
     areaM2: sale.areaM2,
     builtYear: sale.builtYear,
@@ -53,6 +48,7 @@ export function createSoldUnit(sale: Sale): SoldUnit {
     quarterIndex: toQuarterIndex(sale.quarter),
     logUnitPrice: Math.log(sale.priceYen / sale.areaM2),
   };
+  return Object.assign(unit, { groupKeys: getGroupKeys(unit) });
 }
 
 export function createSubjectUnit(
@@ -60,7 +56,7 @@ export function createSubjectUnit(
   priceClass: PriceClass,
   quarterIndex: number,
 ): Unit {
-  return {
+  const unit = {
     districtKey: getDistrictKey(subject.town ?? '') || null,
     areaM2: toReportedAreaM2(subject.areaM2, priceClass),
     builtYear: subject.builtYear,
@@ -68,4 +64,5 @@ export function createSubjectUnit(
     roomCount: parseRoomCount(subject.layout?.normalize('NFKC') ?? null),
     quarterIndex,
   };
+  return Object.assign(unit, { groupKeys: getGroupKeys(unit) });
 }
