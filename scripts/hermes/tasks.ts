@@ -59,7 +59,7 @@ export async function prepareTask(task: Task): Promise<() => unknown> {
     case 'market':
       return () => summarizeBodies(task.bodies, task.subject, respondLater);
     case 'hazardTile':
-      return () => readLevelAndGrid(task.body);
+      return () => readLevelAndGrid(task.body, respondLater);
     case 'startup': {
       const device = createDevice(task.contents, respondLater);
       return () => loadAndScore(device);
