@@ -19,7 +19,7 @@ import type { SectionRefresh } from './sectionRefresh.service';
 const BACKGROUND_CONCURRENCY = 2;
 
 /** The stored snapshot states are the queue's only persistent state. No method rejects. */
-export interface RefreshQueue {
+interface RefreshQueue {
   /** Starts at once, ahead of the background work. Includes an archived property. */
   fetchDueSections: (propertyId: string) => Promise<void>;
   /** `fetchDueSections`, unless the property is archived. */

@@ -21,7 +21,7 @@ function readRow(rowId, columns, contextOverrides = {}) {
   return cells.map((cell) => `${describeCell(cell, context)}${cell.isBest ? ' *' : ''}`);
 }
 
-function withHazards(hazardLevels) {
+function buildHazardColumn(hazardLevels) {
   return { publicData: { hazardLevels } };
 }
 
@@ -57,7 +57,7 @@ describe('prices', () => {
     expect(readRow('value', [{ landTenure: 'leasehold' }, {}])).toEqual(['75 (leasehold)', '75']);
   });
 
-  it('tells sales that are not fetched yet from too few sales', () => {
+  it('distinguishes sales that are not fetched yet from too few sales', () => {
     const markets = [{ state: 'pending', fetchedAt: null }, { state: 'insufficient' }];
     const emptyColumns = markets.map((market) => ({
       publicData: { market: { ...market, medianUnitPriceYen: null } },
@@ -87,7 +87,7 @@ describe('costs', () => {
     expect(listRowIds(compareColumns([{}, {}]))).not.toContain('groundRent');
   });
 
-  it('tells no ground rent from an unknown one', () => {
+  it('distinguishes no ground rent from an unknown one', () => {
     const columns = [{}, { landTenure: 'leasehold' }, { landTenure: 'leasehold', groundRentYen: 8_000 }];
     expect(readRow('groundRent', columns)).toEqual(['None', 'Unknown', '¥8,000']);
   });
@@ -112,18 +112,20 @@ describe('facts', () => {
 
 describe('hazards', () => {
   it('highlights the lower worst level', () => {
-    expect(readRow('worstHazard', [withHazards({ flood: 3 }), {}])).toEqual(['Level 3 (Flood)', 'Level 0 *']);
-  });
-
-  it('does not highlight a level that lacks a hazard another column has', () => {
-    expect(readRow('worstHazard', [withHazards({ flood: 3 }), withHazards({ flood: null })])).toEqual([
+    expect(readRow('worstHazard', [buildHazardColumn({ flood: 3 }), {}])).toEqual([
       'Level 3 (Flood)',
-      'Level 0 (partial)',
+      'Level 0 *',
     ]);
   });
 
+  it('does not highlight a level that lacks a hazard another column has', () => {
+    expect(
+      readRow('worstHazard', [buildHazardColumn({ flood: 3 }), buildHazardColumn({ flood: null })]),
+    ).toEqual(['Level 3 (Flood)', 'Level 0 (partial)']);
+  });
+
   it('shows no level without any hazard data', () => {
-    expect(readRow('worstHazard', [withHazards(NO_HAZARD_DATA), {}])).toEqual(['No data', 'Level 0']);
+    expect(readRow('worstHazard', [buildHazardColumn(NO_HAZARD_DATA), {}])).toEqual(['No data', 'Level 0']);
   });
 
   it('shows a zone of unknown level instead of level 0', () => {
@@ -139,7 +141,7 @@ describe('hazards', () => {
 
   it('does not highlight a town centre that has a higher level nearby', () => {
     const approximate = { locationPrecision: 'town', publicData: { nearbyLevels: { flood: 3 } } };
-    expect(readRow('worstHazard', [approximate, withHazards({ flood: 1 })])).toEqual([
+    expect(readRow('worstHazard', [approximate, buildHazardColumn({ flood: 1 })])).toEqual([
       'Level 0 (town centre, level 3 nearby)',
       'Level 1 (Flood)',
     ]);
@@ -156,7 +158,7 @@ describe('hazards', () => {
   });
 
   it('highlights the higher disaster score when both lack the same hazard', () => {
-    const columns = [withHazards({ tsunami: null }), withHazards({ tsunami: null, flood: 2 })];
+    const columns = [buildHazardColumn({ tsunami: null }), buildHazardColumn({ tsunami: null, flood: 2 })];
     expect(readRow('disaster', columns)).toEqual(['100 (partial) *', '84 (partial)']);
   });
 });
@@ -174,7 +176,7 @@ describe('scores', () => {
 
   it('ignores a missing axis whose weight is 0', () => {
     const weights = { value: 0, building: 0, location: 0, disaster: 1 };
-    expect(readRow('overall', [withoutMarket, withHazards({ flood: 2 })], { weights })).toEqual([
+    expect(readRow('overall', [withoutMarket, buildHazardColumn({ flood: 2 })], { weights })).toEqual([
       '100 *',
       '84',
     ]);

@@ -124,7 +124,7 @@ describe('createComparisonSummary', () => {
     );
   });
 
-  it.each([DISCLAIMER, CREDIT])('carries %s', (expected) => {
+  it.each([DISCLAIMER, CREDIT])('includes %s', (expected) => {
     expect(summarizeComparison()).toContain(expected);
   });
 });

@@ -6,18 +6,18 @@ function listNames(assessments, query) {
   return listProperties(assessments, fullQuery).map(({ property }) => property.name);
 }
 
-function buildEstimate(priceYen) {
+function buildEstimatedMarket(priceYen) {
   return { market: { estimate: { kind: 'available', priceYen, lowYen: priceYen, highYen: priceYen } } };
 }
 
 describe('sorting', () => {
   const small = buildAssessment(
     { name: 'small', askingPriceYen: 40_000_000, areaM2: 40 },
-    buildEstimate(50_000_000),
+    buildEstimatedMarket(50_000_000),
   );
   const large = buildAssessment(
     { name: 'large', askingPriceYen: 60_000_000, areaM2: 90 },
-    buildEstimate(50_000_000),
+    buildEstimatedMarket(50_000_000),
   );
 
   it.each([

@@ -7,7 +7,7 @@ import { normalizeAddress } from '../address/normalizeAddress';
 /** `all` leaves out archived properties. */
 export type StatusFilter = PropertyStatus | 'all';
 
-export interface ListQuery {
+interface ListQuery {
   statusFilter: StatusFilter;
   searchText: string;
   sort: ListSort;
