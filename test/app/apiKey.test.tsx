@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { PublicDataError } from '../../src/utils/errors';
 import { buildProperty } from '../factories';
 import { createFakeApiKeyStorage } from '../fakes/services';
-import { pressButton, pressByRole } from '../support/renderApp';
-import { enterText, renderSettings } from '../support/settings';
+import { enterText, pressButton, pressByRole, renderSettings } from '../support/renderApp';
 
 describe('API key', () => {
   async function openApiKey({ storedKey = null, ...options } = {}) {

@@ -4,13 +4,10 @@ import { buildDocument, buildExportSettings, buildExportText, buildUuid } from '
 import { buildNote, buildPhoto, buildProperty, NOW, PROPERTY_IDS } from '../factories';
 import { createFakeApiKeyStorage } from '../fakes/services';
 import { openTab, pressButton, renderApp } from '../support/renderApp';
+import { loadRecords } from '../support/storedRecords';
 
 const PHOTOS = [101, 102].map((index) => buildPhoto({ id: buildUuid(index) }));
 const EVERY_BYTE = Buffer.from(Array.from({ length: 256 }, (_, byte) => byte));
-
-async function loadRecords(services) {
-  return (await services.propertyStore.loadRecords()).records;
-}
 
 async function exportNotebook() {
   await openTab('Settings');
@@ -37,7 +34,7 @@ async function importIntoFreshInstall(texts) {
   return services;
 }
 
-it('backup round trip', async () => {
+it('restores every record and photo file from an export on a fresh install', async () => {
   const { services } = await renderApp({
     properties: [
       buildProperty({ rating: 4, checklist: { daylight: 'good', noise: 'concern' } }),

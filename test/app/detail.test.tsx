@@ -6,25 +6,20 @@ import {
   createFakeConnectivity,
   createFakePublicDataClient,
 } from '../fakes/services';
-import { openDetail, openTab, pressButton, pressByRole, renderApp, settleApp } from '../support/renderApp';
+import {
+  chooseMenuAction,
+  openDetail,
+  openTab,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderDetail,
+  settleApp,
+} from '../support/renderApp';
+import { loadRecords } from '../support/storedRecords';
 
 const OFFLINE_BANNER = 'Offline — data will update when connected';
 const PROPERTIES = PROPERTY_IDS.map((id, index) => buildProperty({ id, name: `Unit ${index + 1}` }));
-
-async function renderDetail(options = {}) {
-  const result = await renderApp({ properties: [buildProperty()], ...options });
-  await openDetail();
-  return result;
-}
-
-async function chooseMenuAction(name) {
-  await pressButton('More actions');
-  await pressButton(name);
-}
-
-async function loadRecords({ propertyStore }) {
-  return (await propertyStore.loadRecords()).records;
-}
 
 it('acceptance check 8: a property saved offline is fetched after reconnecting', async () => {
   const { services, user } = await renderApp({ connectivity: createFakeConnectivity(false) });

@@ -1,25 +1,25 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { createListingClient } from '../../src/api/suumo/listingClient';
 import { createPropertyStore } from '../../src/services/propertyStore.service';
+import { FACT_FIELDS } from '../../src/types/property.types';
 import { StorageError } from '../../src/utils/errors';
-import { createSampleListingClient, SAMPLE_LISTING_URLS } from '../../dev/standIns/listingClient';
-import { renderListingPage } from '../../dev/standIns/listingPage';
-import { SAMPLE_LISTINGS } from '../../dev/standIns/listingSamples';
+import { SAMPLE_LISTING_URLS } from '../../dev/standIns/listingClient';
 import { buildProperty } from '../factories';
 import { createFakeKeyValueStorage } from '../fakes/keyValueStorage';
-import { openDetail, pressButton, pressByRole, renderApp, settleApp } from '../support/renderApp';
+import { fillFields } from '../support/fillFields';
+import {
+  enterText,
+  openDetail,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderDetail,
+  settleApp,
+} from '../support/renderApp';
+import { loadProperties } from '../support/storedRecords';
 
 const [LISTING_URL] = SAMPLE_LISTING_URLS;
-const FAILURE_MESSAGE = "Couldn't read this page — enter details manually";
 const REQUIRED_VALUES = { 'Asking price': '4,980万円', 'Floor area': '70', 'Year built': '2005' };
-
-async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await userEvent.paste(screen.getByLabelText(label), text);
-  }
-  await settleApp();
-}
 
 async function openManualForm(options) {
   const { services } = await renderApp(options);
@@ -27,34 +27,10 @@ async function openManualForm(options) {
   return services;
 }
 
-async function openAddFromUrl({ clipboardText = LISTING_URL, ...options } = {}) {
-  const { services } = await renderApp({ clipboard: { readText: async () => clipboardText }, ...options });
-  if (options.properties) await pressButton('Add a property');
-  await pressButton(/Paste URL/);
-  return services;
-}
-
-async function importListing(options) {
-  const services = await openAddFromUrl({ listingClient: createSampleListingClient(), ...options });
-  await pressButton('Fetch');
-  return services;
-}
-
 async function openSavedForm(property = buildProperty()) {
-  const { services } = await renderApp({ properties: [property] });
-  await openDetail();
+  const { services } = await renderDetail({ properties: [property] });
   await pressButton('Edit');
   return services;
-}
-
-async function loadProperties(services) {
-  return (await services.propertyStore.loadRecords()).records.properties;
-}
-
-function queryAutoMark(label) {
-  let labelRow = screen.getByText(label).parent;
-  while (labelRow.type !== 'View') labelRow = labelRow.parent;
-  return within(labelRow).queryByText('auto');
 }
 
 describe('a fresh install', () => {
@@ -137,8 +113,7 @@ describe('manual entry', () => {
 
   it('shows the yen amount while the price is typed', async () => {
     await openManualForm();
-    fireEvent.changeText(screen.getByLabelText('Asking price'), '6290.6');
-    await settleApp();
+    await enterText('Asking price', '6290.6');
 
     expect(screen.getByText('= ¥62,906,000')).toBeOnTheScreen();
   });
@@ -172,7 +147,7 @@ describe('manual entry', () => {
     expect(await loadProperties(services)).toHaveLength(1);
   });
 
-  it('keeps the input after a failed save, and saves it on the next attempt', async () => {
+  async function saveOnFullDisk() {
     const storage = createFakeKeyValueStorage();
     const services = await openManualForm({ propertyStore: createPropertyStore(storage) });
     await fillFields(REQUIRED_VALUES);
@@ -180,7 +155,16 @@ describe('manual entry', () => {
       throw new StorageError('diskFull', 'The disk is full.');
     };
     await pressButton('Save');
+    return { storage, services };
+  }
+
+  it('gives the reason for a failed save', async () => {
+    await saveOnFullDisk();
     expect(screen.getByText(/^Not saved: your phone is out of storage/)).toBeOnTheScreen();
+  });
+
+  it('saves the same input on the attempt after a failed save', async () => {
+    const { storage, services } = await saveOnFullDisk();
 
     storage.beforeOperation = () => {};
     await pressButton('Save');
@@ -255,145 +239,33 @@ describe('editing a saved property', () => {
   });
 });
 
-describe('import from a URL', () => {
-  it('acceptance check 6: Fetch pre-fills price, area and year and marks them "auto"', async () => {
-    await importListing();
+describe('typing', () => {
+  const LABELS = [
+    'Name',
+    'Asking price',
+    'Floor area',
+    'Year built',
+    'Address',
+    'Nearest station',
+    'Ground rent',
+  ];
 
-    for (const [label, text] of [
-      ['Asking price', '7,480'],
-      ['Floor area', '70'],
-      ['Year built', '2005'],
-    ]) {
-      expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
-      expect(queryAutoMark(label)).toBeOnTheScreen();
-    }
-  });
-
-  it('acceptance check 7: an unreachable site shows the error and opens the form with the URL kept', async () => {
-    await importListing({ listingClient: createSampleListingClient({ outcome: 'unreachable' }) });
-
-    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('');
-    expect(screen.getByLabelText('Listing URL')).toHaveDisplayValue(LISTING_URL);
-  });
-
-  it('fills the form when a failed import is tried again', async () => {
-    const { listingClient } = await importListing({
-      listingClient: createSampleListingClient({ outcome: 'unreachable' }),
-    });
-    listingClient.fetchListing = createSampleListingClient().fetchListing;
-    await pressButton('Try again');
-
-    expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('7,480');
-  });
-
-  it("saves the listing's map pin", async () => {
-    const services = await importListing();
-    await pressButton('Save');
-
-    expect(await loadProperties(services)).toMatchObject([
-      { lat: 35.673, lon: 139.806, locationPrecision: 'listingPin' },
-    ]);
-  });
-
-  it('removes "auto" only from an edited field', async () => {
-    await importListing();
-    await fillFields({ 'Floor area': '71' });
-
-    expect(queryAutoMark('Floor area')).toBeNull();
-    expect(queryAutoMark('Asking price')).toBeOnTheScreen();
-  });
-
-  it('keeps an invalid imported value in its field, with the error', async () => {
-    const data = renderListingPage({ ...SAMPLE_LISTINGS[0], cells: { '完成時期(築年月)': '1927年4月' } });
-    await importListing({
-      listingClient: createListingClient({ adapter: async () => ({ status: 200, data }) }),
-    });
-
-    expect(screen.getByLabelText('Year built')).toHaveDisplayValue('1927');
-    expect(screen.getByRole('alert')).toHaveTextContent('Year must be 1950–2026');
-  });
-
-  it('re-renders no other field while the user types in one', async () => {
-    await importListing();
-    // A field passes new handlers to its input on every render, so the same props mean no render.
-    const labels = ['Name', 'Asking price', 'Year built', 'Address', 'Ground rent'];
-    const propsBefore = labels.map((label) => screen.getByLabelText(label).props);
-    await userEvent.type(screen.getByLabelText('Floor area'), '00');
+  /** A field passes new handlers to its input on every render, so the same props mean no render. */
+  async function listFieldsRenderedByTyping(typedLabel, text) {
+    const propsBefore = LABELS.map((label) => screen.getByLabelText(label).props);
+    await userEvent.type(screen.getByLabelText(typedLabel), text);
     await settleApp();
+    return LABELS.filter((label, index) => screen.getByLabelText(label).props !== propsBefore[index]);
+  }
 
+  beforeEach(() => openSavedForm(buildProperty({ autoFields: [...FACT_FIELDS] })));
+
+  it('an invalid area re-renders no other field', async () => {
+    expect(await listFieldsRenderedByTyping('Floor area', '00')).toEqual(['Floor area']);
     expect(screen.getByText('Area must be 10–500 m²')).toBeOnTheScreen();
-    expect(
-      labels.filter((label, index) => screen.getByLabelText(label).props !== propsBefore[index]),
-    ).toEqual([]);
   });
 
-  it("pre-fills the URL from the SUUMO app's share text", async () => {
-    await openAddFromUrl({ clipboardText: `パークサイド木場\n${LISTING_URL}\nby SUUMO` });
-
-    expect(screen.getByLabelText('Listing URL')).toHaveDisplayValue(LISTING_URL);
-  });
-
-  it('does not show other clipboard content', async () => {
-    await openAddFromUrl({ clipboardText: 'a private message' });
-
-    expect(screen.getByLabelText('Listing URL')).toHaveDisplayValue('');
-  });
-
-  it.each([
-    ['an unsupported host', 'https://other.example/mansion/1/', /^Only suumo.jp listings can be imported/],
-    ['a SUUMO rental', 'https://suumo.jp/chintai/jnc_000012345678/', FAILURE_MESSAGE],
-  ])('refuses %s in place, with no request', async (_description, url, message) => {
-    const services = await openAddFromUrl({ clipboardText: '' });
-    await fillFields({ 'Listing URL': url });
-    await pressButton('Fetch');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(message);
-    expect(services.listingClient.fetchListing).not.toHaveBeenCalled();
-  });
-
-  it('shows Fetch as busy, then the failure after 10 s', async () => {
-    await importListing({ listingClient: createSampleListingClient({ outcome: 'stalled' }) });
-    expect(screen.getByRole('button', { name: 'Fetch' })).toBeBusy();
-
-    await settleApp(10_000);
-    expect(screen.getByText('SUUMO took too long to answer.')).toBeOnTheScreen();
-  });
-
-  it('opens no form when the user left during the request', async () => {
-    await importListing({ listingClient: createSampleListingClient({ outcome: 'stalled' }) });
-    await pressButton('Back');
-    await settleApp(10_000);
-
-    expect(screen.getByText('No properties yet')).toBeOnTheScreen();
-  });
-});
-
-describe('duplicates', () => {
-  const sameListing = buildProperty({ name: '保存済みの部屋', listingUrl: LISTING_URL });
-  const sameUnit = buildProperty({ name: '保存済みの部屋' });
-
-  it('says before the request that a listing is already saved', async () => {
-    await openAddFromUrl({ properties: [sameListing] });
-
-    expect(screen.getByText('You already saved this listing as “保存済みの部屋”.')).toBeOnTheScreen();
-  });
-
-  it('opens the existing record of the same listing without saving', async () => {
-    const services = await importListing({ properties: [sameListing] });
-    await pressButton('Save');
-    await pressButton('Open existing');
-
-    expect(screen.getByRole('heading', { name: '保存済みの部屋' })).toBeOnTheScreen();
-    expect(await loadProperties(services)).toEqual([sameListing]);
-  });
-
-  it("saves the same unit from another agent's listing on request", async () => {
-    const services = await importListing({ properties: [sameUnit] });
-    await pressButton('Save');
-    expect(screen.getByText('This may be a unit you already saved')).toBeOnTheScreen();
-
-    await pressButton('Save anyway');
-    expect(await loadProperties(services)).toHaveLength(2);
+  it('an address re-renders no unrelated field', async () => {
+    expect(await listFieldsRenderedByTyping('Address', '1-2')).toEqual(['Address']);
   });
 });

@@ -4,7 +4,7 @@ import { ENDPOINTS } from '../../src/api/mlit/endpoints';
 import { getTileAt } from '../../src/domain/hazards/tiles';
 import { buildProperty } from '../factories';
 import { createFakeClock, createFakeConnectivity, createFakePublicDataClient } from '../fakes/services';
-import { openDetail, pressButton, pressByRole, renderApp, settleApp } from '../support/renderApp';
+import { pressButton, pressByRole, renderDetail, settleApp } from '../support/renderApp';
 import {
   buildFeature,
   buildHazardFeature,
@@ -39,12 +39,11 @@ async function openHazards({ features = {}, failingEndpoints = [], property = {}
     };
   }
   const publicDataClient = createPublicDataClient({ adapter, requestIntervalMs: 0 });
-  const { services } = await renderApp({
+  const { services } = await renderDetail({
     properties: [buildProperty(property)],
     publicDataClient,
     ...overrides,
   });
-  await openDetail();
   return { ministry, services };
 }
 
@@ -62,9 +61,13 @@ describe('the hazard rows', () => {
     expect(screen.getByLabelText('Disaster: 76')).toBeOnTheScreen();
   });
 
-  it('shows an unpublished layer without a level and counts it as partial', async () => {
+  it('shows an unpublished layer without a level', async () => {
     await openHazards();
     expect(readRow('Tsunami')).toEqual(['Tsunami', 'No data', 'Not published for this area']);
+  });
+
+  it('counts an unpublished layer as missing from the five', async () => {
+    await openHazards();
     expect(screen.getByText('partial · 4 of 5')).toBeOnTheScreen();
   });
 
@@ -79,9 +82,13 @@ describe('the hazard rows', () => {
     expect(readRow('Storm surge')).toEqual(['Storm surge', 'Unknown', 'May be in a zone, level unknown']);
   });
 
-  it('shows a failed hazard as unknown and keeps the others', async () => {
+  it('shows a failed hazard as unknown', async () => {
     await openHazards({ failingEndpoints: ['flood'] });
     expect(readRow('Flood')).toEqual(['Flood', 'Unknown', 'Couldn’t fetch']);
+  });
+
+  it('keeps the other hazards when one fails', async () => {
+    await openHazards({ failingEndpoints: ['flood'] });
     expect(readRow('Landslide')).toEqual(['Landslide', 'Outside mapped zones', 'Level 0 of 4']);
     expect(screen.getByText('partial · 3 of 5')).toBeOnTheScreen();
   });
@@ -118,10 +125,15 @@ describe('the surroundings', () => {
     expect(ministry.neighbourRequestCount).toBe(1);
   });
 
-  it('shows the map and the worst level of the neighbouring tile in an expanded row', async () => {
+  it('shows the map in an expanded row', async () => {
     await openHazards({ features });
     await pressButton('Flood');
     expect(screen.getByRole('img', { name: 'Flood levels around the point, north up' })).toBeOnTheScreen();
+  });
+
+  it('states the worst level of the neighbouring tile in an expanded row', async () => {
+    await openHazards({ features });
+    await pressButton('Flood');
     expect(screen.getByText('Up to 3–5 m within 300 m')).toBeOnTheScreen();
   });
 
@@ -206,8 +218,12 @@ describe('both sections', () => {
   });
 
   it('show no level while their requests are pending', async () => {
-    const stall = () => new Promise(() => {});
-    const publicDataClient = { ...createFakePublicDataClient(), fetchHazard: stall, fetchZoning: stall };
+    const neverResolve = () => new Promise(() => {});
+    const publicDataClient = {
+      ...createFakePublicDataClient(),
+      fetchHazard: neverResolve,
+      fetchZoning: neverResolve,
+    };
     await openHazards({ publicDataClient });
     expect(screen.getAllByRole('progressbar', { name: 'Fetching public data…' })).toHaveLength(2);
     expect(screen.queryByRole('button', { name: 'Flood' })).toBeNull();

@@ -18,8 +18,13 @@ function getListedNames() {
 }
 
 describe('the list', () => {
-  it('hides archived properties and shows the newest first', async () => {
-    await renderApp({ properties: [KIBA, TOYOSU, ARCHIVED] });
+  it('hides archived properties', async () => {
+    await renderApp({ properties: [KIBA, ARCHIVED] });
+    expect(getListedNames()).toEqual(['Unit Kiba']);
+  });
+
+  it('shows the newest first', async () => {
+    await renderApp({ properties: [KIBA, TOYOSU] });
     expect(getListedNames()).toEqual(['Unit Toyosu', 'Unit Kiba']);
   });
 
@@ -57,7 +62,7 @@ describe('the list', () => {
     expect(screen.getByRole('heading', { name: 'New property' })).toBeOnTheScreen();
   });
 
-  it('follows a Japanese phone', async () => {
+  it('formats prices in Japanese on a Japanese phone', async () => {
     await renderApp({ properties: [KIBA], locale: { getLanguage: () => 'ja' } });
     expect(screen.getByText('5,040万円')).toBeOnTheScreen();
   });

@@ -1,22 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPropertyDetails } from '../factories';
-import { pressButton, pressByRole, renderApp, settleApp } from '../support/renderApp';
+import { enterText, pressButton, pressByRole, renderApp } from '../support/renderApp';
+import { loadProperties } from '../support/storedRecords';
 
 const COORDINATES = 'Coordinates (optional)';
 const LISTING_URL = 'https://suumo.jp/ms/chuko/tokyo/sc_koto/nc_12345678/';
 
-async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settleApp();
-}
-
 async function openForm(address, overrides) {
   const { services } = await renderApp(overrides);
   await pressButton('Enter manually');
-  await fillField('Asking price', '4980');
-  await fillField('Floor area', '70');
-  await fillField('Year built', '2005');
-  await fillField('Address', address);
+  await enterText('Asking price', '4980');
+  await enterText('Floor area', '70');
+  await enterText('Year built', '2005');
+  await enterText('Address', address);
   return services;
 }
 
@@ -31,9 +27,9 @@ async function importListing(pin) {
   return services;
 }
 
-async function saveAndLoad(services) {
+async function saveAndLoadProperties(services) {
   await pressButton('Save');
-  return (await services.propertyStore.loadRecords()).records.properties;
+  return loadProperties(services);
 }
 
 describe('address', () => {
@@ -50,14 +46,16 @@ describe('address', () => {
 
   it('saves an ambiguous address without a point', async () => {
     const services = await openForm('京都市下京区材木町');
-    expect(await saveAndLoad(services)).toMatchObject([{ lat: null, addressIssue: 'ambiguous' }]);
+    expect(await saveAndLoadProperties(services)).toMatchObject([{ lat: null, addressIssue: 'ambiguous' }]);
   });
 
   it('saves the town chosen in the sheet', async () => {
     const services = await openForm('京都市下京区材木町');
     await pressButton('Choose the town');
     await pressByRole('radio', /near 稲荷町/);
-    expect(await saveAndLoad(services)).toMatchObject([{ town: '材木町', lat: 34.989, addressIssue: null }]);
+    expect(await saveAndLoadProperties(services)).toMatchObject([
+      { town: '材木町', lat: 34.989, addressIssue: null },
+    ]);
   });
 
   it('offers the municipality of a town typed alone', async () => {
@@ -71,22 +69,30 @@ describe('address', () => {
     const services = await openForm('京都市下京区材木町');
     await pressButton('Choose the town');
     await pressByRole('radio', /near 稲荷町/);
-    await fillField('Address', '江東区木場3');
-    expect(await saveAndLoad(services)).toMatchObject([{ town: '木場三丁目' }]);
+    await enterText('Address', '江東区木場3');
+    expect(await saveAndLoadProperties(services)).toMatchObject([{ town: '木場三丁目' }]);
   });
 });
 
 describe('listing pin', () => {
   it('saves the pin of an unchanged address', async () => {
     const services = await importListing({ lat: 35.674, lon: 139.807 });
-    expect(await saveAndLoad(services)).toMatchObject([{ lat: 35.674, locationPrecision: 'listingPin' }]);
+    expect(await saveAndLoadProperties(services)).toMatchObject([
+      { lat: 35.674, locationPrecision: 'listingPin' },
+    ]);
   });
 
-  it('discards the pin and the "auto" mark when the address changes', async () => {
+  it('discards the pin when the address changes', async () => {
     const services = await importListing({ lat: 35.674, lon: 139.807 });
-    await fillField('Address', '江東区木場2');
-    const [property] = await saveAndLoad(services);
+    await enterText('Address', '江東区木場2');
+    const [property] = await saveAndLoadProperties(services);
     expect(property).toMatchObject({ lat: 35.671, locationPrecision: 'town' });
+  });
+
+  it('removes the "auto" mark of an edited address', async () => {
+    const services = await importListing({ lat: 35.674, lon: 139.807 });
+    await enterText('Address', '江東区木場2');
+    const [property] = await saveAndLoadProperties(services);
     expect(property.autoFields).not.toContain('address');
   });
 
@@ -101,21 +107,21 @@ describe('coordinate input', () => {
     const clipboard = { readText: async () => 'https://maps.apple.com/?ll=35.6741,139.8072' };
     const services = await openForm('江東区木場3', { clipboard });
     await pressButton('Paste coordinates');
-    expect(await saveAndLoad(services)).toMatchObject([
+    expect(await saveAndLoadProperties(services)).toMatchObject([
       { lat: 35.6741, lon: 139.8072, locationPrecision: 'userCoordinates' },
     ]);
   });
 
   it('blocks Save and gives the distance for a point far from the town', async () => {
     const services = await openForm('江東区木場3');
-    await fillField(COORDINATES, '35.763, 139.806');
-    expect(await saveAndLoad(services)).toEqual([]);
+    await enterText(COORDINATES, '35.763, 139.806');
+    expect(await saveAndLoadProperties(services)).toEqual([]);
     expect(screen.getByText(/This point is 10 km from 木場三丁目/)).toBeOnTheScreen();
   });
 
   it('reports half-typed coordinates only on Save', async () => {
     await openForm('江東区木場3');
-    await fillField(COORDINATES, '35.6');
+    await enterText(COORDINATES, '35.6');
     expect(screen.queryByText(/Enter the latitude and longitude/)).toBeNull();
     await pressButton('Save');
     expect(screen.getByText(/Enter the latitude and longitude/)).toBeOnTheScreen();
@@ -123,14 +129,14 @@ describe('coordinate input', () => {
 
   it('explains a short link at once', async () => {
     await openForm('江東区木場3');
-    await fillField(COORDINATES, 'https://maps.app.goo.gl/AbCdEf');
+    await enterText(COORDINATES, 'https://maps.app.goo.gl/AbCdEf');
     expect(screen.getByText(/A short link has no coordinates/)).toBeOnTheScreen();
   });
 
   it('clears the coordinates when the address changes', async () => {
     await openForm('江東区木場3');
-    await fillField(COORDINATES, '35.674, 139.807');
-    await fillField('Address', '江東区木場2');
+    await enterText(COORDINATES, '35.674, 139.807');
+    await enterText('Address', '江東区木場2');
     expect(screen.getByLabelText(COORDINATES)).toHaveDisplayValue('');
   });
 });

@@ -6,7 +6,14 @@ import { PublicDataError } from '../../src/utils/errors';
 import { buildProperty, buildPublicData, buildSale } from '../factories';
 import { createFakeKeyValueStorage } from '../fakes/keyValueStorage';
 import { createFakePublicDataClient } from '../fakes/services';
-import { openDetail, pressButton, pressByRole, renderApp } from '../support/renderApp';
+import {
+  chooseMenuAction,
+  openDetail,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderDetail,
+} from '../support/renderApp';
 
 function buildSales(count, overrides = {}) {
   return range(count).map(() => buildSale(overrides));
@@ -15,14 +22,8 @@ function buildSales(count, overrides = {}) {
 /** By default the unit asks ¥720,000/m² and five sales closed at ¥800,000/m². */
 async function renderMarket({ sales, ...propertyOverrides } = {}) {
   const publicDataClient = createFakePublicDataClient({ sales });
-  await renderApp({ properties: [buildProperty(propertyOverrides)], publicDataClient });
-  await openDetail();
+  await renderDetail({ properties: [buildProperty(propertyOverrides)], publicDataClient });
   return publicDataClient;
-}
-
-async function refreshData() {
-  await pressButton('More actions');
-  await pressButton('Refresh data');
 }
 
 describe('the median', () => {
@@ -72,7 +73,7 @@ describe('the median', () => {
   it('stays visible, marked out of date, after a failed refresh', async () => {
     const { fetchSales } = await renderMarket();
     fetchSales.mockRejectedValue(new PublicDataError('timeout', 'The request timed out.'));
-    await refreshData();
+    await chooseMenuAction('Refresh data');
 
     expect(screen.getByText('Out of date: fetched 15 Aug 2026')).toBeOnTheScreen();
     expect(screen.getByText('−10%')).toBeOnTheScreen();

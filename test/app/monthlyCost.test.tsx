@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { buildProperty } from '../factories';
-import { openDetail, pressButton, renderApp } from '../support/renderApp';
-import { enterText, loadSettings, renderSettings } from '../support/settings';
+import { enterText, pressButton, renderDetail, renderSettings, settleApp } from '../support/renderApp';
+import { loadSettings } from '../support/storedRecords';
+
+const SLOW_WRITE_MS = 2_000;
 
 describe('loan', () => {
   async function openLoan() {
@@ -44,6 +47,17 @@ describe('loan', () => {
     expect(await loadSettings(services)).toBeNull();
   });
 
+  it('closes no other screen when the user leaves during the save', async () => {
+    const { services } = await renderDetail();
+    await pressButton(/^Monthly cost/);
+    await pressButton(/^Enter your own loan/);
+    jest.spyOn(services.propertyStore, 'saveRecords').mockImplementation(() => delay(SLOW_WRITE_MS));
+    await pressButton('Save');
+    await pressButton('Back');
+    await settleApp(SLOW_WRITE_MS);
+    expect(screen.getByRole('heading', { name: 'Monthly cost' })).toBeOnTheScreen();
+  });
+
   it('asks before discarding changed terms', async () => {
     await openLoan();
 
@@ -58,18 +72,15 @@ describe('monthly cost', () => {
   const loan = { annualRatePercent: 1, termYears: 35, downPaymentPercent: 10 };
 
   async function openMonthlyCost(overrides = {}) {
-    await renderApp({
+    await renderDetail({
       properties: [buildProperty({ askingPriceYen: 49_800_000, ...overrides })],
       settings: { loan },
     });
-    await openDetail();
     await pressButton(/^Monthly cost/);
   }
 
   it('is the loan payment plus the fees on Detail', async () => {
-    await renderApp({ properties: [buildProperty({ askingPriceYen: 49_800_000 })], settings: { loan } });
-
-    await openDetail();
+    await renderDetail({ properties: [buildProperty({ askingPriceYen: 49_800_000 })], settings: { loan } });
 
     expect(screen.getByRole('button', { name: /^Monthly cost/ })).toHaveTextContent(/¥155,520/);
   });

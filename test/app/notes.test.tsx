@@ -1,27 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createPropertyStore } from '../../src/services/propertyStore.service';
 import { StorageError } from '../../src/utils/errors';
-import { buildNote, buildProperty } from '../factories';
+import { buildNote } from '../factories';
 import { createFakeKeyValueStorage } from '../fakes/keyValueStorage';
-import { openDetail, pressButton, renderApp } from '../support/renderApp';
+import { enterText, pressButton, renderDetail } from '../support/renderApp';
+import { loadRecords } from '../support/storedRecords';
 
-async function renderDetail(options = {}) {
-  const { services } = await renderApp({ properties: [buildProperty()], ...options });
-  await openDetail();
-  return services;
-}
-
-async function loadNoteTexts({ propertyStore }) {
-  return (await propertyStore.loadRecords()).records.notes.map(({ text }) => text);
-}
-
-function enterText(text) {
-  fireEvent.changeText(screen.getByLabelText('Note'), text);
+async function loadNoteTexts(services) {
+  return (await loadRecords(services)).notes.map(({ text }) => text);
 }
 
 async function writeNote(text) {
   await pressButton('Add note');
-  enterText(text);
+  await enterText('Note', text);
 }
 
 function buildNotes(noteCount) {
@@ -73,9 +64,9 @@ describe('note editor', () => {
   });
 
   it('replaces the text of an edited note', async () => {
-    const services = await renderDetail({ notes: [buildNote()] });
+    const { services } = await renderDetail({ notes: [buildNote()] });
     await pressButton(/Bright living room/);
-    enterText('Dark after 3 pm\n');
+    await enterText('Note', 'Dark after 3 pm\n');
 
     await pressButton('Save');
 
@@ -91,7 +82,7 @@ describe('note editor', () => {
   });
 
   it('saves a note of exactly 2,000 characters', async () => {
-    const services = await renderDetail();
+    const { services } = await renderDetail();
     await writeNote('あ'.repeat(2_000));
 
     await pressButton('Save');
@@ -99,15 +90,19 @@ describe('note editor', () => {
     expect(await loadNoteTexts(services)).toEqual(['あ'.repeat(2_000)]);
   });
 
-  it('keeps a paste above the limit whole and counts the excess', async () => {
-    const { user } = await renderApp({ properties: [buildProperty()] });
-    await openDetail();
+  it('keeps a paste above the limit whole', async () => {
+    const { user } = await renderDetail();
     await pressButton('Add note');
 
     await user.paste(screen.getByLabelText('Note'), 'あ'.repeat(2_012));
 
     expect(screen.getByLabelText('Note')).not.toHaveProp('maxLength');
     expect(screen.getByText('2,012 / 2,000')).toBeOnTheScreen();
+  });
+
+  it('counts the characters above the limit', async () => {
+    await renderDetail();
+    await writeNote('あ'.repeat(2_012));
     expect(screen.getByText('12 too many')).toBeOnTheScreen();
   });
 
@@ -151,9 +146,9 @@ describe('note editor', () => {
   });
 
   it('deletes a changed note after one confirmation', async () => {
-    const services = await renderDetail({ notes: [buildNote()] });
+    const { services } = await renderDetail({ notes: [buildNote()] });
     await pressButton(/Bright living room/);
-    enterText('Changed');
+    await enterText('Note', 'Changed');
 
     await pressButton('Delete note');
     await pressButton('Delete');

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StorageError } from '../../src/utils/errors';
-import { buildPhoto, buildProperty } from '../factories';
-import { openDetail, pressButton, renderApp } from '../support/renderApp';
+import { buildPhoto } from '../factories';
+import { enterText, pressButton, renderDetail } from '../support/renderApp';
+import { loadRecords } from '../support/storedRecords';
 
 const IMAGES = [1, 2].map((index) => ({ uri: `file:///tmp/${index}.jpg`, width: 1600, height: 1200 }));
 
@@ -15,17 +16,11 @@ function buildPhotos(photoCount) {
   );
 }
 
-async function renderDetail(photos = []) {
-  const { services } = await renderApp({ properties: [buildProperty()], photos });
-  await openDetail();
-  return services;
-}
-
 async function renderAddSheet({
   camera = { kind: 'cancelled' },
   library = { kind: 'picked', images: IMAGES },
 } = {}) {
-  const services = await renderDetail();
+  const { services } = await renderDetail();
   services.imagePicker.takePhoto.mockResolvedValue(camera);
   services.imagePicker.pickFromLibrary.mockResolvedValue(library);
   await pressButton('Add photo');
@@ -33,18 +28,18 @@ async function renderAddSheet({
 }
 
 async function renderViewer(photoCount, photoNumber) {
-  const services = await renderDetail(buildPhotos(photoCount));
+  const { services } = await renderDetail({ photos: buildPhotos(photoCount) });
   await pressButton(`Photo ${photoNumber}: Room ${photoNumber}`);
   return services;
 }
 
-async function loadCaptions({ propertyStore }) {
-  return (await propertyStore.loadRecords()).records.photos.map(({ caption }) => caption);
+async function loadCaptions(services) {
+  return (await loadRecords(services)).photos.map(({ caption }) => caption);
 }
 
 async function enterCaption(text) {
   await pressButton(/^Edit caption/);
-  fireEvent.changeText(screen.getByLabelText('Caption'), text);
+  await enterText('Caption', text);
 }
 
 async function deleteCurrentPhoto() {
@@ -130,7 +125,7 @@ describe('adding photos', () => {
 
 describe('photo grid', () => {
   it('shows the photos that do not fit on Detail', async () => {
-    await renderDetail(buildPhotos(7));
+    await renderDetail({ photos: buildPhotos(7) });
     expect(screen.queryByRole('button', { name: 'Photo 7: Room 7' })).toBeNull();
 
     await pressButton('See all 7');
@@ -139,7 +134,7 @@ describe('photo grid', () => {
   });
 
   it('marks a photo whose file is missing', async () => {
-    await renderDetail(buildPhotos(2));
+    await renderDetail({ photos: buildPhotos(2) });
 
     fireEvent(getImages().at(-1), 'error');
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createSampleListingClient, SAMPLE_LISTING_URLS } from '../../dev/standIns/listingClient';
 import { FACT_FIELDS } from '../../src/types/property.types';
 import { buildProperty } from '../factories';
-import { openDetail, pressButton, pressByRole, renderApp } from '../support/renderApp';
+import { pressButton, pressByRole, renderDetail } from '../support/renderApp';
+import { loadProperties } from '../support/storedRecords';
 
 const IMPORTED_PROPERTY = buildProperty({
   askingPriceYen: 74_800_000,
@@ -27,26 +28,20 @@ const REDUCED_PROPERTY = buildProperty({
   ],
 });
 
-async function openProperty(property, overrides) {
-  const { services } = await renderApp({ properties: [property], ...overrides });
-  await openDetail();
-  return services;
-}
-
 async function checkListing(outcome, property = IMPORTED_PROPERTY) {
   const fetchListing = jest.fn(createSampleListingClient({ outcome }).fetchListing);
-  const services = await openProperty(property, { listingClient: { fetchListing } });
+  const { services } = await renderDetail({ properties: [property], listingClient: { fetchListing } });
   await pressButton('Check listing again');
   return services;
 }
 
 async function loadProperty(services) {
-  return (await services.propertyStore.loadRecords()).records.properties[0];
+  return (await loadProperties(services))[0];
 }
 
 describe('the price history', () => {
   it('shows the previous price, the difference and the date', async () => {
-    await openProperty(REDUCED_PROPERTY);
+    await renderDetail({ properties: [REDUCED_PROPERTY] });
 
     expect(screen.getByLabelText('Was ¥52,800,000')).toBeOnTheScreen();
     expect(screen.getByText('−¥3M')).toBeOnTheScreen();
@@ -54,7 +49,7 @@ describe('the price history', () => {
   });
 
   it('restores the previous price when the latest entry is removed', async () => {
-    const services = await openProperty(REDUCED_PROPERTY);
+    const { services } = await renderDetail({ properties: [REDUCED_PROPERTY] });
     await pressButton('See all 2');
     await pressButton('Remove ¥49,800,000 of 1 Aug 2026');
     await pressButton('Remove');
@@ -66,7 +61,7 @@ describe('the price history', () => {
   });
 
   it('offers no check for a property without a listing URL', async () => {
-    await openProperty(REDUCED_PROPERTY);
+    await renderDetail({ properties: [REDUCED_PROPERTY] });
 
     expect(screen.queryByRole('button', { name: 'Check listing again' })).toBeNull();
   });
@@ -153,10 +148,14 @@ describe('"Check listing again"', () => {
     expect(screen.getByText('Checked: the listing shows no changes')).toBeOnTheScreen();
   });
 
-  it('says that a listing seems to have ended, and changes nothing', async () => {
-    const services = await checkListing('ended');
+  it('says that a listing seems to have ended', async () => {
+    await checkListing('ended');
 
     expect(screen.getByText('This listing seems to have ended')).toBeOnTheScreen();
+  });
+
+  it('changes nothing when the listing has ended', async () => {
+    const services = await checkListing('ended');
     expect(await loadProperty(services)).toEqual(IMPORTED_PROPERTY);
   });
 

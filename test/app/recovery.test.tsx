@@ -14,10 +14,10 @@ function createStorage(entries = {}) {
   return createFakeKeyValueStorage({ [PROPERTY_KEY]: propertyValue, ...entries });
 }
 
-/** Makes the matching operations fail until the result is called. */
-function failOperations(storage, matches) {
+/** Makes the operations that satisfy `shouldFail` throw. Returns a function that ends the failures. */
+function failOperations(storage, shouldFail) {
   storage.beforeOperation = (operation) => {
-    if (matches(operation)) throw new Error('SQLITE_IOERR');
+    if (shouldFail(operation)) throw new Error('SQLITE_IOERR');
   };
   return () => (storage.beforeOperation = () => {});
 }

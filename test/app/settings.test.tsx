@@ -1,8 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StorageError } from '../../src/utils/errors';
 import { buildProperty } from '../factories';
-import { openTab, pressButton, pressByRole, renderApp, settleApp } from '../support/renderApp';
-import { loadSettings, renderSettings } from '../support/settings';
+import {
+  openTab,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderSettings,
+  settleApp,
+} from '../support/renderApp';
+import { loadSettings } from '../support/storedRecords';
 
 describe('score weights', () => {
   async function dragSlider(axis, value) {

@@ -1,6 +1,7 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../src/App';
-import { NOW } from '../factories';
+import { DEFAULT_SETTINGS } from '../../src/domain/records/settings';
+import { buildProperty, NOW } from '../factories';
 import { createFakeServices } from '../fakes/services';
 
 const SETTLE_MS = 200;
@@ -8,19 +9,6 @@ const SETTLE_MS = 200;
 /** Lets storage, fetches and the renders they cause finish. */
 export async function settleApp(durationMs = SETTLE_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-function buildSettings(overrides = {}) {
-  return {
-    weights: { value: 1, building: 1, location: 1, disaster: 1 },
-    compareIds: [],
-    language: null,
-    loan: null,
-    listSort: 'dateAdded',
-    lastExportedAt: null,
-    updatedAt: NOW,
-    ...overrides,
-  };
 }
 
 /** Renders the real App on fake timers, with the given records already stored and their photo files present. */
@@ -33,7 +21,7 @@ export async function renderApp({ properties = [], notes = [], photos = [], sett
       properties,
       notes,
       photos,
-      settings: settings && buildSettings(settings),
+      settings: settings && { ...DEFAULT_SETTINGS, updatedAt: NOW, ...settings },
     });
   }
 
@@ -57,4 +45,28 @@ export function openTab(name) {
 
 export function openDetail(propertyName = 'パークサイド木場') {
   return pressButton(new RegExp(propertyName));
+}
+
+export async function chooseMenuAction(name) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+/** Replaces a field's text without focusing or blurring it. */
+export async function enterText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settleApp();
+}
+
+/** Opens the Detail screen of the default property, which is the only one unless `options` has others. */
+export async function renderDetail(options = {}) {
+  const app = await renderApp({ properties: [buildProperty()], ...options });
+  await openDetail();
+  return app;
+}
+
+export async function renderSettings(options) {
+  const app = await renderApp(options);
+  await openTab('Settings');
+  return app;
 }
