@@ -47,7 +47,7 @@ export function LoanScreen({ navigation, route }: ScreenProps<'Loan'>): ReactEle
     if (!(await runAction(() => updateSettings({ loan: newLoan })))) return;
     isSavedRef.current = true;
     showToast('success', t('settings.loan.saved'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const saveButton = (
