@@ -1,6 +1,7 @@
 import type { Cell, ComparisonContext } from '../../types/comparison.types';
 import type { Snapshot } from '../../types/publicData.types';
 import type { Assessment } from '../../types/score.types';
+import { isTownPoint } from '../hazards/pointAccuracy';
 import { isOutOfDate } from '../publicData/snapshots';
 
 export function createUnknownCell(text: string): Cell {
@@ -45,9 +46,9 @@ export function listPointCaveats(
   snapshots: Snapshot[],
   context: ComparisonContext,
 ): string[] {
-  const isTownPoint =
-    property.locationPrecision === 'town' || property.locationPrecision === 'townWithoutChome';
-  const precisionCaveat = isTownPoint ? [context.t('compare.caveats.townCentre')] : [];
+  const precisionCaveat = isTownPoint(property.locationPrecision)
+    ? [context.t('compare.caveats.townCentre')]
+    : [];
   return [...precisionCaveat, ...listOutOfDateCaveat(snapshots, context)];
 }
 

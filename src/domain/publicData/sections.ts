@@ -11,6 +11,7 @@ import type {
 import type { RequestFailure } from '../../types/refresh.types';
 import { getPoint } from '../geo/point';
 import { summarizeNearby } from '../hazards/hazardGrid';
+import { isTownPoint } from '../hazards/pointAccuracy';
 
 /** A part of `PublicData` that is fetched, and can fail, by itself. */
 export type Section = 'market' | 'zoning' | HazardKind;
@@ -57,8 +58,7 @@ export function toHazardInfo({ reading, grid }: HazardResult, fetchedAt: string)
 
 /** A town point may lie far from the building, so its neighbouring tiles are fetched automatically. */
 export function listHazardsLackingSurroundings(property: Property, publicData: PublicData): HazardKind[] {
-  const { locationPrecision } = property;
-  if (locationPrecision !== 'town' && locationPrecision !== 'townWithoutChome') return [];
+  if (!isTownPoint(property.locationPrecision)) return [];
   return HAZARD_KINDS.filter((hazard) => {
     const { state, nearby } = publicData.hazards[hazard];
     return state === 'ok' && !nearby?.isComplete;
