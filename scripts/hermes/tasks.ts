@@ -34,7 +34,7 @@ export type Task =
   | { kind: 'import'; texts: string[] };
 
 /** A native call ends the current slice on the phone. */
-const respondLater: Respond = (result) => delay(0).then(() => result);
+const resolveAfterTimer: Respond = (result) => delay(0).then(() => result);
 
 function loadGeocoder({ municipalityRows, townNameRows, townPointRows }: GeodataRows): Geocoder {
   return createGeocoder(
@@ -57,25 +57,25 @@ export async function prepareTask(task: Task): Promise<() => unknown> {
       return () => task.addresses.map(geocodeAddress);
     }
     case 'market':
-      return () => summarizeBodies(task.bodies, task.subject, respondLater);
+      return () => summarizeBodies(task.bodies, task.subject, resolveAfterTimer);
     case 'hazardTile':
-      return () => readLevelAndGrid(task.body, respondLater);
+      return () => readLevelAndGrid(task.body, resolveAfterTimer);
     case 'startup': {
-      const device = createDevice(task.contents, respondLater);
+      const device = createDevice(task.contents, resolveAfterTimer);
       return () => loadAndScore(device);
     }
     case 'export': {
-      const device = createDevice(task.contents, respondLater);
+      const device = createDevice(task.contents, resolveAfterTimer);
       const notebook = await loadNotebook(device);
       return () => exportNotebook(device, notebook);
     }
     case 'import': {
-      const device = createDevice({ storedValues: {} }, respondLater);
+      const device = createDevice({ storedValues: {} }, resolveAfterTimer);
       const notebook = await loadNotebook(device);
       const documents = task.texts.map((text) => ({
         fileName: 'export.json',
         byteCount: text.length,
-        readText: () => respondLater(text),
+        readText: () => resolveAfterTimer(text),
       }));
       return () =>
         importDocuments(device, notebook, documents).then(() => selectRecords(notebook.store.getState()));

@@ -33,7 +33,7 @@ export interface PriceModel {
   groupTables: GroupTable[];
 }
 
-export interface Prediction {
+interface Prediction {
   logUnitPrice: number;
   /** The expected error relative to a unit with many peers, for which it approaches 1. */
   errorScale: number;

@@ -25,7 +25,7 @@ const BROKER_AREA_OFFSET_M2 = 2.5;
 const INNER_AREA_RATIO = 0.95;
 
 /** The area that `priceClass` would report, on average, for a unit that is listed with `listedAreaM2`. */
-export function toReportedAreaM2(listedAreaM2: number, priceClass: PriceClass): number {
+function toReportedAreaM2(listedAreaM2: number, priceClass: PriceClass): number {
   return priceClass === '02' ? listedAreaM2 + BROKER_AREA_OFFSET_M2 : listedAreaM2 * INNER_AREA_RATIO;
 }
 
