@@ -8,7 +8,8 @@ const YEN_PER_OKU = 100_000_000;
 /** A comma must separate groups of three digits, so that a mistyped `12,00` is refused. */
 const DECIMAL = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+`;
 const UNIT_SUFFIX = 'm2|平米|平方メートル|sqm|円|yen|階建て?|階|f|分|min|年|years?|月|%';
-const NUMBER_PATTERN = new RegExp(`^(-)?(${DECIMAL})(?:${UNIT_SUFFIX})?$`);
+/** Also matches a listing's own spellings, such as `徒歩6分` and `70.5m2(壁芯)`. */
+const NUMBER_PATTERN = new RegExp(`^(?:徒?歩)?(-)?(${DECIMAL})(?:${UNIT_SUFFIX})?(?:\\([^()]*\\))*$`);
 const YEN_PATTERN = new RegExp(`^¥?(?:(${DECIMAL})億)?(?:(${DECIMAL})万)?(${DECIMAL})?(?:円|yen)?$`);
 /** `5千` or `4千980`, at the start of a group of four digits. */
 const THOUSANDS_PATTERN = /(^|[¥億万])(\d)千(\d{0,3})(?!\d)/g;
