@@ -171,7 +171,7 @@ describe('scores', () => {
   });
 
   it('does not highlight an overall score that a missing axis raised', () => {
-    expect(readRow('overall', [withoutMarket, {}])).toEqual(['92 (partial)', '88']);
+    expect(readRow('overall', [withoutMarket, {}])).toEqual(['92 (partial, 3 of 4)', '88']);
   });
 
   it('ignores a missing axis whose weight is 0', () => {

@@ -25,7 +25,10 @@ export const OVERALL_ROW: RowDefinition = {
   createCell: (assessment, context) => {
     const weightedAxes = SCORE_AXES.filter((axis) => context.weights[axis] > 0);
     const missingInputs = weightedAxes.flatMap((axis) => listMissingInputs(axis, assessment));
-    return createScoreCell(assessment.scores.overall, missingInputs, context);
+    const cell = createScoreCell(assessment.scores.overall, missingInputs, context);
+    const { knownAxisCount, scores } = assessment;
+    if (cell.value === null || weightedAxes.every((axis) => scores[axis] !== null)) return cell;
+    return { ...cell, caveats: [...(cell.caveats ?? []), context.t('scores.axisCount', { knownAxisCount })] };
   },
 };
 
