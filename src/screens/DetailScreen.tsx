@@ -45,7 +45,13 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement | n
         }
       >
         <View style={{ height: COVER_HEIGHT + top }}>
-          <PropertyCover property={assessment.property} className="flex-1" framing="header" />
+          <PropertyCover
+            property={assessment.property}
+            className="flex-1"
+            framing="header"
+            // Keeps the light status bar readable over a bright photo.
+            photoOverlay={<View className="bg-overlay" style={{ height: top }} />}
+          />
         </View>
         <DetailSections assessment={assessment} />
       </ScrollView>
