@@ -13,7 +13,14 @@ export interface Scenario {
   publicData?: SamplePublicDataOptions;
   listing?: Parameters<typeof createSampleListingClient>[0];
   cameraResult?: Exclude<ImagePickResult, { kind: 'picked' }>;
-  storageFault?: 'diskFull' | 'damagedRecord' | 'loadFailed' | 'missingPhotos';
+  storageFault?:
+    | 'diskFull'
+    | 'damagedRecord'
+    | 'loadFailed'
+    | 'loadStalled'
+    | 'missingPhotos'
+    | 'missingSales'
+    | 'salesReadStalled';
   /** Makes the first screen that shows a photo throw. */
   hasRenderFault?: boolean;
   isClipboardEmpty?: boolean;
@@ -38,7 +45,7 @@ const SCENARIOS: Record<string, Scenario> = {
   'flood-error': { publicData: { failingEndpoints: ['flood'] } },
   'neighbour-error': { publicData: { failsNeighbourTiles: true } },
   'few-sales': { publicData: { saleCount: 1 } },
-  'some-sales': { publicData: { saleCount: 12 } },
+  'some-sales': { publicData: { saleCount: 8 } },
   'many-sales': { publicData: { saleCount: 5_000 } },
   'listing-price-cut': { listing: { outcome: 'priceCut' } },
   'listing-ended': { listing: { outcome: 'ended' } },
@@ -49,7 +56,10 @@ const SCENARIOS: Record<string, Scenario> = {
   'disk-full': { storageFault: 'diskFull' },
   'damaged-record': { storageFault: 'damagedRecord' },
   'load-failed': { storageFault: 'loadFailed' },
+  'load-stalled': { storageFault: 'loadStalled' },
   'missing-photos': { storageFault: 'missingPhotos' },
+  'missing-sales': { storageFault: 'missingSales' },
+  'sales-read-stalled': { storageFault: 'salesReadStalled' },
   'render-fault': { hasRenderFault: true },
   'empty-clipboard': { isClipboardEmpty: true },
 };

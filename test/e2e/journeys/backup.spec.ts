@@ -1,5 +1,11 @@
 import sharp from 'sharp';
-import { exportNotebook, importListing, importNotebook, uploadFiles } from '../support/journeySteps';
+import {
+  exportNotebook,
+  importListing,
+  importNotebook,
+  setWeightToZero,
+  uploadFiles,
+} from '../support/journeySteps';
 import { expect, test } from '../support/preview';
 
 const NOTE_TEXT = '南向きで明るい。給湯器は要交換。';
@@ -45,13 +51,13 @@ test('a fresh install shows the same comparison after importing an export', asyn
     await pressButton('Back');
   }
   await expect(page.getByText('Checking…')).toHaveCount(0);
-  const equallyWeighted = await readComparison(preview);
+  const equallyWeightedComparison = await readComparison(preview);
 
   await preview.openTab('Settings');
-  await page.getByTestId('weight-slider-value').click({ position: { x: 4, y: 22 }, delay: 100 });
+  await setWeightToZero(preview, 'value');
   await findText('Not counted').waitFor();
   const exportedComparison = await readComparison(preview);
-  expect(exportedComparison).not.toEqual(equallyWeighted);
+  expect(exportedComparison).not.toEqual(equallyWeightedComparison);
   const exportFile = await exportNotebook(preview);
 
   // Each scenario has its own storage. Offline, nothing can come from anywhere but the file.

@@ -1,17 +1,15 @@
 import { buildExportText, buildUuid } from '../../backupFactories';
 import { buildPhoto } from '../../factories';
-import { openRow } from './settings';
+import { openSettingsRow, uploadFiles } from '../support/journeySteps';
 
 async function chooseFiles(preview, textsByFileName) {
-  await openRow(preview, 'backup.import.title');
-  const chooser = preview.page.waitForEvent('filechooser');
-  await preview.pressButton(preview.t('backup.import.choose'));
+  await openSettingsRow(preview, 'backup.import.title');
   const files = Object.entries(textsByFileName).map(([name, text]) => ({
     name,
     mimeType: 'application/json',
     buffer: Buffer.from(text),
   }));
-  await (await chooser).setFiles(files);
+  await uploadFiles(preview.page, files, () => preview.pressButton(preview.t('backup.import.choose')));
 }
 
 async function importFile(preview, text) {
@@ -27,19 +25,19 @@ function buildLargeExportText() {
   });
 }
 
-const partText = buildExportText({
+const PART_TEXT = buildExportText({
   partCount: 3,
   photos: [{ ...buildPhoto(), base64: null }],
   unreadableRecords: [{}, {}],
 });
 
 export const states = [
-  { name: 'import-intro', steps: (preview) => openRow(preview, 'backup.import.title') },
+  { name: 'import-intro', steps: (preview) => openSettingsRow(preview, 'backup.import.title') },
   {
     name: 'import-checking',
     steps: async (preview) => {
       await preview.page.evaluate(() => void (File.prototype.text = () => new Promise(() => {})));
-      await chooseFiles(preview, { 'part-1.json': partText, 'part-2.json': partText });
+      await chooseFiles(preview, { 'part-1.json': PART_TEXT, 'part-2.json': PART_TEXT });
     },
   },
   { name: 'import-preview', steps: (preview) => chooseFiles(preview, { 'export.json': buildExportText() }) },
@@ -47,13 +45,13 @@ export const states = [
     name: 'import-missing-parts',
     scenario: 'populated',
     height: 1000,
-    steps: (preview) => chooseFiles(preview, { 'part-1.json': partText }),
+    steps: (preview) => chooseFiles(preview, { 'part-1.json': PART_TEXT }),
   },
   {
     name: 'import-refused',
     steps: (preview) =>
       chooseFiles(preview, {
-        'sumikurabe-2026-08-15-1200-part-1-of-2.json': partText.slice(0, 200),
+        'sumikurabe-2026-08-15-1200-part-1-of-2.json': PART_TEXT.slice(0, 200),
         'sumikurabe-2027-03-01-0930.json': buildExportText({ formatVersion: 2 }),
         '物件リスト.csv': 'name,price',
       }),
@@ -64,11 +62,11 @@ export const states = [
     steps: (preview) => importFile(preview, buildExportText()),
   },
   { name: 'import-done', steps: (preview) => importFile(preview, buildExportText()) },
-  { name: 'import-done-partly', steps: (preview) => importFile(preview, partText) },
+  { name: 'import-done-partly', steps: (preview) => importFile(preview, PART_TEXT) },
   {
     name: 'export-omitted-photos',
     scenario: 'populated,missing-photos',
-    steps: (preview) => openRow(preview, 'backup.export.title'),
+    steps: (preview) => openSettingsRow(preview, 'backup.export.title'),
   },
   {
     name: 'export-parts',
@@ -76,7 +74,7 @@ export const states = [
       const { pressButton, findText, t } = preview;
       await importFile(preview, buildLargeExportText());
       await pressButton(t('backup.import.viewProperties'));
-      await openRow(preview, 'backup.export.title');
+      await openSettingsRow(preview, 'backup.export.title');
       await pressButton(new RegExp(t('backup.export.part', { partNumber: 1, partCount: 2 })));
       await findText(new RegExp(`^${t('backup.export.partShared')}$`)).waitFor();
     },

@@ -1,3 +1,5 @@
+import { ANIMATION_MS, locateHeading } from '../support/stateSteps';
+
 const openCompare = ({ openTab }) => openTab('Compare');
 
 async function openSelection(preview) {
@@ -7,6 +9,8 @@ async function openSelection(preview) {
 
 async function toggleProperties(preview, names) {
   await openSelection(preview);
+  // A click while the sheet slides in makes the browser scroll the sheet's container.
+  await preview.page.waitForTimeout(ANIMATION_MS);
   for (const name of names) await preview.findByRole('checkbox', new RegExp(name)).click();
 }
 
@@ -30,7 +34,7 @@ export const states = [
     name: 'scrolled',
     scenario: 'populated',
     steps: openCompare,
-    scrollTo: ({ findByRole, t }) => findByRole('heading', t('compare.groups.area')),
+    scrollTo: locateHeading('compare.groups.area'),
   },
   { name: 'edge-cases', scenario: 'edge-cases', steps: openCompare, height: 2600 },
   { name: 'out-of-date', scenario: 'populated,expired,offline', steps: openCompare },

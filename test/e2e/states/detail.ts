@@ -1,3 +1,5 @@
+import { setEveryWeightToZero } from '../support/journeySteps';
+
 const openFirstDetail = ({ openDetail }) => openDetail();
 
 function pressOnDetail(...labelKeys) {
@@ -21,6 +23,16 @@ export const states = [
   { name: 'no-key', scenario: 'unfetched,no-key', steps: openFirstDetail, height: 1700 },
   { name: 'rejected-key', scenario: 'unfetched,rejected-key', steps: openFirstDetail },
   { name: 'offline', scenario: 'unfetched,offline', steps: openFirstDetail, height: 1700 },
+  {
+    name: 'zero-weights',
+    scenario: 'populated',
+    height: 1100,
+    steps: async (preview) => {
+      await setEveryWeightToZero(preview);
+      await preview.openTab('Properties');
+      await preview.openDetail();
+    },
+  },
   { name: 'menu', scenario: 'populated', steps: pressOnDetail('detail.more') },
   { name: 'delete-dialog', scenario: 'populated', steps: pressOnDetail('detail.more', 'common.delete') },
   { name: 'archived', scenario: 'populated', steps: pressOnDetail('detail.more', 'detail.menu.archive') },

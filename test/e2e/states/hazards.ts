@@ -1,3 +1,5 @@
+import { locateHeading } from '../support/stateSteps';
+
 function createState(
   name,
   scenario,
@@ -13,7 +15,7 @@ function createState(
         await pressButton(new RegExp(`^${t(`hazards.names.${hazard}`)} `));
       }
     },
-    scrollTo: ({ findByRole, t }) => findByRole('heading', t(`${section}.title`)),
+    scrollTo: locateHeading(`${section}.title`),
   };
 }
 

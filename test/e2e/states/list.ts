@@ -1,5 +1,6 @@
 export const states = [
   { name: 'empty' },
+  { name: 'skeleton', scenario: 'load-stalled' },
   { name: 'populated', scenario: 'populated' },
   { name: 'edge-cases', scenario: 'edge-cases', height: 1300 },
   { name: 'offline', scenario: 'unfetched,offline' },

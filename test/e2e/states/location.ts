@@ -1,7 +1,9 @@
+import { locateHeading } from '../support/stateSteps';
+
 function createState(name, address, finishSteps) {
   return {
     name,
-    scrollTo: ({ findByRole, t }) => findByRole('heading', t('edit.sections.location')),
+    scrollTo: locateHeading('edit.sections.location'),
     steps: async (preview) => {
       await preview.pressButton(preview.t('list.enterManually'));
       await preview.fillField(preview.t('edit.fields.address'), address);

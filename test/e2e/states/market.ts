@@ -1,4 +1,6 @@
-const scrollTo = ({ findByRole, t }) => findByRole('heading', t('market.title'));
+import { locateHeading } from '../support/stateSteps';
+
+const scrollTo = locateHeading('market.title');
 
 function createSectionState(name, scenario, propertyName, height) {
   return { name, scenario, height, scrollTo, steps: ({ openDetail }) => openDetail(propertyName) };
@@ -29,6 +31,9 @@ export const states = [
   createSectionState('error', 'unfetched,ministry-error'),
   createSectionState('out-of-date', 'populated,expired,offline'),
   createSalesState('sales', 'populated'),
+  createSalesState('sales-loading', 'populated,sales-read-stalled'),
+  createSalesState('sales-missing', 'populated,missing-sales'),
+  createSalesState('sales-missing-offline', 'populated,missing-sales,offline'),
   createSalesState('sales-few', 'unfetched,some-sales'),
   createSalesState('sales-many', 'unfetched,many-sales'),
   createSalesState('sales-extreme-price', 'edge-cases', 'ザ・グランドパーク'),

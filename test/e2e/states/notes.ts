@@ -1,4 +1,4 @@
-const TOAST_DURATION_MS = 3_000;
+import { locateHeading, waitUntilToastHides } from '../support/stateSteps';
 
 async function openNewNote({ openDetail, pressButton, t }) {
   await openDetail();
@@ -15,7 +15,7 @@ async function openSavedNote({ openDetail, pressButton }) {
   await pressButton(/大規模修繕/);
 }
 
-const scrollTo = ({ findByRole, t }) => findByRole('heading', t('notes.title'));
+const scrollTo = locateHeading('notes.title');
 
 export const states = [
   {
@@ -28,14 +28,14 @@ export const states = [
     name: 'section-long',
     scenario: 'populated',
     steps: async (preview) => {
-      const { openDetail, pressButton, fillField, page, t } = preview;
+      const { openDetail, pressButton, fillField, t } = preview;
       await openDetail();
       for (const text of ['日当たり良好。'.repeat(285), 'Ask about the pet rules.\nAsk about parking.']) {
         await pressButton(t('notes.new'));
         await fillField(t('notes.label'), text);
         await pressButton(t('common.save'));
       }
-      await page.waitForTimeout(TOAST_DURATION_MS);
+      await waitUntilToastHides(preview);
     },
     scrollTo,
   },

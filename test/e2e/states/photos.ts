@@ -1,4 +1,5 @@
-const TOAST_DURATION_MS = 3_000;
+import { locateHeading, waitUntilToastHides } from '../support/stateSteps';
+
 const LONG_CAPTION = '南東の角部屋で、午前中はリビングの奥まで日が入る。'.repeat(8);
 
 function openProperty({ openDetail }) {
@@ -31,7 +32,7 @@ async function typeCaption(preview, caption) {
   await preview.fillField(preview.t('photos.caption.label'), caption);
 }
 
-const scrollTo = ({ findByRole, t }) => findByRole('heading', t('photos.title'));
+const scrollTo = locateHeading('photos.title');
 
 export const states = [
   { name: 'section', scenario: 'populated', steps: openProperty, scrollTo },
@@ -45,7 +46,7 @@ export const states = [
     name: 'grid-empty',
     scenario: 'populated',
     steps: async (preview) => {
-      const { pressButton, findText, page, t } = preview;
+      const { pressButton, findText, t } = preview;
       await openGrid(preview);
       await pressButton(t('photos.label', { number: 5 }));
       for (let total = 5; total > 0; total--) {
@@ -53,7 +54,7 @@ export const states = [
         await pressButton(t('photos.delete.open'));
         await pressButton(t('common.delete'));
       }
-      await page.waitForTimeout(TOAST_DURATION_MS);
+      await waitUntilToastHides(preview);
     },
   },
   { name: 'viewer', scenario: 'populated', steps: openViewer },

@@ -1,4 +1,6 @@
-const scrollTo = ({ findByRole, t }) => findByRole('heading', t('priceHistory.title'));
+import { locateHeading } from '../support/stateSteps';
+
+const scrollTo = locateHeading('priceHistory.title');
 
 async function openHistorySheet({ openDetail, pressButton, t }) {
   await openDetail('リバーコート西葛西');

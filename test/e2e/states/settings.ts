@@ -1,13 +1,10 @@
-const ABOUT_HEIGHTS = { privacy: 1500, disclaimer: 1400, credits: 1400, licences: 844 };
+import { openSettingsRow, setEveryWeightToZero } from '../support/journeySteps';
 
-export async function openRow({ openTab, pressButton, t }, titleKey) {
-  await openTab('Settings');
-  await pressButton(new RegExp(`^${t(titleKey)}`));
-}
+const ABOUT_HEIGHTS = { privacy: 1500, disclaimer: 1400, credits: 1400, licences: 844 };
 
 async function submitApiKey(preview) {
   const { page, pressButton, t } = preview;
-  await openRow(preview, 'settings.apiKey.title');
+  await openSettingsRow(preview, 'settings.apiKey.title');
   await page.getByLabel(t('settings.apiKey.field'), { exact: true }).fill('mistyped-key');
   await pressButton(t('settings.apiKey.submit'));
 }
@@ -18,52 +15,51 @@ export const states = [
   {
     name: 'zero-weights',
     scenario: 'populated',
-    steps: async ({ openTab, page }) => {
-      await openTab('Settings');
-      for (const axis of ['value', 'building', 'location', 'disaster']) {
-        await page.getByTestId(`weight-slider-${axis}`).click({ position: { x: 4, y: 22 }, delay: 100 });
-      }
-    },
+    steps: setEveryWeightToZero,
   },
-  { name: 'language-sheet', steps: (preview) => openRow(preview, 'settings.language.title') },
-  { name: 'clear-cache-dialog', steps: (preview) => openRow(preview, 'settings.cache.title') },
-  { name: 'loan', steps: (preview) => openRow(preview, 'settings.loan.title') },
+  { name: 'language-sheet', steps: (preview) => openSettingsRow(preview, 'settings.language.title') },
+  { name: 'clear-cache-dialog', steps: (preview) => openSettingsRow(preview, 'settings.cache.title') },
+  { name: 'loan', steps: (preview) => openSettingsRow(preview, 'settings.loan.title') },
   {
     name: 'loan-invalid',
     steps: async (preview) => {
       const { fillField, pressButton, t } = preview;
-      await openRow(preview, 'settings.loan.title');
+      await openSettingsRow(preview, 'settings.loan.title');
       await fillField(t('settings.loan.fields.annualRatePercent.label'), '25');
       await fillField(t('settings.loan.fields.termYears.label'), '');
       await pressButton(t('common.save'));
     },
   },
-  { name: 'key-missing', scenario: 'no-key', steps: (preview) => openRow(preview, 'settings.apiKey.title') },
-  { name: 'key-saved', steps: (preview) => openRow(preview, 'settings.apiKey.title') },
+  {
+    name: 'key-missing',
+    scenario: 'no-key',
+    steps: (preview) => openSettingsRow(preview, 'settings.apiKey.title'),
+  },
+  { name: 'key-saved', steps: (preview) => openSettingsRow(preview, 'settings.apiKey.title') },
   { name: 'key-checking', scenario: 'no-key,ministry-stalled', steps: submitApiKey },
   { name: 'key-refused', scenario: 'no-key', steps: submitApiKey },
   { name: 'key-unreachable', scenario: 'no-key,offline', steps: submitApiKey },
   {
     name: 'key-withdrawn',
     scenario: 'unfetched,rejected-key',
-    steps: (preview) => openRow(preview, 'settings.apiKey.title'),
+    steps: (preview) => openSettingsRow(preview, 'settings.apiKey.title'),
   },
   {
     name: 'key-remove-dialog',
     steps: async (preview) => {
-      await openRow(preview, 'settings.apiKey.title');
+      await openSettingsRow(preview, 'settings.apiKey.title');
       await preview.pressButton(preview.t('settings.apiKey.remove'));
     },
   },
   ...Object.entries(ABOUT_HEIGHTS).map(([topic, height]) => ({
     name: `about-${topic}`,
     height,
-    steps: (preview) => openRow(preview, `about.titles.${topic}`),
+    steps: (preview) => openSettingsRow(preview, `about.titles.${topic}`),
   })),
   {
     name: 'about-licence-text',
     steps: async (preview) => {
-      await openRow(preview, 'about.titles.licences');
+      await openSettingsRow(preview, 'about.titles.licences');
       await preview.pressButton(preview.t('about.licences.show'));
     },
   },

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { SCORE_AXES } from '../../../src/types/score.types';
 
 /** Imports the next sample listing from the clipboard and ends on its Detail screen. */
 export async function importListing({ page, pressButton, findByRole }) {
@@ -13,6 +14,16 @@ export async function importListing({ page, pressButton, findByRole }) {
 export async function openSettingsRow({ openTab, pressButton, t }, titleKey) {
   await openTab('Settings');
   await pressButton(new RegExp(`^${t(titleKey)}`));
+}
+
+/** Clicks the left end of the slider on the open Settings screen. */
+export function setWeightToZero({ page }, axis) {
+  return page.getByTestId(`weight-slider-${axis}`).click({ position: { x: 4, y: 22 }, delay: 100 });
+}
+
+export async function setEveryWeightToZero(preview) {
+  await preview.openTab('Settings');
+  for (const axis of SCORE_AXES) await setWeightToZero(preview, axis);
 }
 
 export async function downloadFile(page, startDownload) {

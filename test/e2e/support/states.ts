@@ -1,9 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { NARROW_SCREEN_WIDTH } from '../../../src/theme/tokens';
 import path from 'node:path';
+import { ANIMATION_MS } from './stateSteps';
 
 const STATES_DIRECTORY = path.join(__dirname, '../states');
-const ANIMATION_MS = 600;
+const SHORT_PHONE_HEIGHT = 640;
+const REGULAR_PHONE_HEIGHT = 844;
 const requireModule = createRequire(__filename);
 
 /**
@@ -29,7 +32,8 @@ export async function reachState(preview, { scenario, steps }) {
 export async function applyAppearance(preview, state, { colorScheme, width }) {
   const { page } = preview;
   await page.emulateMedia({ colorScheme });
-  await page.setViewportSize({ width, height: state.height ?? (width < 360 ? 640 : 844) });
+  const phoneHeight = width < NARROW_SCREEN_WIDTH ? SHORT_PHONE_HEIGHT : REGULAR_PHONE_HEIGHT;
+  await page.setViewportSize({ width, height: state.height ?? phoneHeight });
   await page.waitForTimeout(ANIMATION_MS);
 }
 
