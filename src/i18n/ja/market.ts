@@ -76,7 +76,7 @@ export const market: typeof english = {
       newestBuilding: '築年が新しい順',
     },
     missing: {
-      title: '事例がこの端末にありません',
+      title: '事例が未取得です',
       message: '集計結果のみ保存されています。個々の事例を見るには再取得してください。',
       action: '事例を取得する',
     },
