@@ -87,5 +87,6 @@ it.each(LISTING_FILE_NAMES)('takes %s to the expected median, count and value sc
     screen.getByText(`the median of ¥${formatInteger(medianYen)}/m²`, { exact: false }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: `See all ${formatInteger(count)} sales` })).toBeOnTheScreen();
-  expect(screen.getByLabelText(`Value: ${valueScore}`)).toBeOnTheScreen();
+  const caveat = EXPECTED_LISTINGS[fileName].landTenure === 'leasehold' ? ', Leasehold' : '';
+  expect(screen.getByLabelText(`Value: ${valueScore}${caveat}`)).toBeOnTheScreen();
 });
