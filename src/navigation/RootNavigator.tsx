@@ -1,9 +1,9 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { LoadFailedView } from '../components/recovery/LoadFailedView';
+import { OverlayHost } from '../components/ui/OverlayHost';
 import { useNotebook } from '../hooks/useAppContext';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AddFromUrlScreen } from '../screens/AddFromUrlScreen';
@@ -33,7 +33,7 @@ export function RootNavigator({ theme }: { theme: Theme }): ReactElement {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       {/* Inside the container, so that sheets and dialogs can navigate. */}
-      <Portal.Host>
+      <OverlayHost>
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         >
@@ -58,7 +58,7 @@ export function RootNavigator({ theme }: { theme: Theme }): ReactElement {
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
-      </Portal.Host>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { CharacterCounter } from '../components/notes/CharacterCounter';
 import { NoteHeader } from '../components/notes/NoteHeader';
 import { Button } from '../components/ui/Button';
@@ -25,17 +24,12 @@ export function NoteScreen({ route }: ScreenProps<'Note'>): ReactElement {
   );
   const deleteDialog = useDisclosure();
 
-  function confirmDeletion(): void {
-    Keyboard.dismiss();
-    deleteDialog.open();
-  }
-
   return (
     <StackScreen
       title={t(note ? 'notes.editTitle' : 'notes.new')}
       actions={
         note && (
-          <IconButton icon="trash-can-outline" label={t('notes.delete.open')} onPress={confirmDeletion} />
+          <IconButton icon="trash-can-outline" label={t('notes.delete.open')} onPress={deleteDialog.open} />
         )
       }
     >

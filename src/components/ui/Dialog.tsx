@@ -5,6 +5,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useOverlay } from './OverlayHost';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -28,6 +29,7 @@ export function Dialog({
   children,
 }: DialogProps & { children: ReactNode }): ReactElement | null {
   const { t } = useTranslation();
+  useOverlay(isOpen, title);
   if (!isOpen) return null;
   return (
     <Portal>

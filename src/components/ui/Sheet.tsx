@@ -5,16 +5,20 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_PADDING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { IconButton } from './IconButton';
+import { useOverlay } from './OverlayHost';
 import { Text } from './Text';
 
 const TOP_GAP = 24;
 const LIST_SNAP_POINTS = ['85%'];
+const ANIMATION = { duration: 250, easing: Easing.out(Easing.exp) };
+const UNMOUNT_DELAY_MS = ANIMATION.duration + 100;
 
 export interface SheetProps {
   title: string;
@@ -44,29 +48,56 @@ function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
 }
 
 /** Renders in a portal, so its children see the app's contexts but not those of the screen. */
-export function Sheet({
+export function Sheet(props: SheetProps & SheetContentProps): ReactElement | null {
+  const { title, isOpen, onClose } = props;
+  useOverlay(isOpen, title);
+  useAndroidBack(isOpen, onClose);
+
+  // Each opening mounts a new sheet, so none inherits the position or content state of the previous one.
+  const [wasOpen, setWasOpen] = useState(false);
+  const [openCount, setOpenCount] = useState(0);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) setOpenCount(openCount + 1);
+  }
+
+  // A timer, because the library reports no end of closing before its first layout or after a resize.
+  useEffect(() => {
+    if (isOpen || openCount === 0) return;
+    const timer = setTimeout(() => setOpenCount(0), UNMOUNT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, openCount]);
+
+  if (openCount === 0) return null;
+
+  return (
+    <Portal>
+      <SheetPanel key={openCount} {...props} />
+    </Portal>
+  );
+}
+
+/** Slides in on mounting, and out once `isOpen` is false. */
+function SheetPanel({
   title,
   isOpen,
   onClose,
   hasOwnList = false,
   children,
-}: SheetProps & SheetContentProps): ReactElement | null {
+}: SheetProps & SheetContentProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [maxHeight, setMaxHeight] = useState<number>();
   const sheetRef = useRef<BottomSheet>(null);
-  // Stays true during the closing animation.
-  const [isMounted, setIsMounted] = useState(false);
-  if (isOpen && !isMounted) setIsMounted(true);
 
-  useAndroidBack(isOpen, onClose);
   useEffect(() => {
-    if (!isOpen) return sheetRef.current?.close();
-    Keyboard.dismiss();
-    sheetRef.current?.expand();
+    if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);
 
-  if (!isMounted) return null;
+  function requestClose(): void {
+    if (isOpen) onClose();
+  }
 
   const header = (
     <View className="flex-row items-center gap-2 pb-1 pl-5 pr-3">
@@ -77,48 +108,53 @@ export function Sheet({
     </View>
   );
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-label={title}
-        aria-modal={isOpen}
-        aria-hidden={!isOpen}
-        style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+    <View
+      collapsable={false}
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={requestClose}
+      onLayout={({ nativeEvent }) => setMaxHeight(nativeEvent.layout.height - insets.top - TOP_GAP)}
+      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+    >
+      {/* The library's backdrop ignores taps once the sheet is dragged out of view, and always in a browser. */}
+      <Pressable aria-hidden accessible={false} tabIndex={-1} className="flex-1" onPress={requestClose} />
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableDynamicSizing={!hasOwnList}
+        snapPoints={hasOwnList ? LIST_SNAP_POINTS : undefined}
+        topInset={insets.top}
+        // The gap is not part of `topInset`, because the library skips a move to position 0 after a resize.
+        maxDynamicContentSize={maxHeight}
+        animationConfigs={ANIMATION}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        style={{ backgroundColor: colors.card, borderTopLeftRadius: 28, borderTopRightRadius: 28 }}
+        // Both are needed: a resize cancels `onClose`, and closing during the opening skips `onAnimate`.
+        onAnimate={(_fromIndex, toIndex) => toIndex === -1 && requestClose()}
+        onClose={requestClose}
       >
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableDynamicSizing={!hasOwnList}
-          snapPoints={hasOwnList ? LIST_SNAP_POINTS : undefined}
-          topInset={insets.top + TOP_GAP}
-          backdropComponent={renderBackdrop}
-          backgroundComponent={null}
-          handleComponent={SheetHandle}
-          style={{ backgroundColor: colors.card, borderTopLeftRadius: 28, borderTopRightRadius: 28 }}
-          onClose={() => {
-            setIsMounted(false);
-            if (isOpen) onClose();
-          }}
-        >
-          {hasOwnList ? (
-            <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
-              {header}
+        {hasOwnList ? (
+          <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+            {header}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {header}
+            <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + PAGE_PADDING }}>
               {children}
             </View>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {header}
-              <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + PAGE_PADDING }}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </View>
-    </Portal>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </View>
   );
 }
 
