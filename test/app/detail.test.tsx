@@ -143,7 +143,7 @@ describe('scores', () => {
 
   it('marks a location score without the walk time as partial', async () => {
     await renderDetail({ properties: [buildProperty({ walkMinutes: null })] });
-    expect(screen.getByLabelText('Location: 80')).toHaveTextContent(/partial/);
+    expect(screen.getByLabelText('Location: 80, partial')).toHaveTextContent(/partial/);
   });
 
   it('says why there is no overall score when every weight is 0', async () => {

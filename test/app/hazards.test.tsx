@@ -58,7 +58,7 @@ describe('the hazard rows', () => {
   it('acceptance check 9: flood level 3 shows in the flood row and reduces the disaster score to 76', async () => {
     await openHazards({ features: { flood: [buildZone('flood', 3)] } });
     expect(readRow('Flood')).toEqual(['Flood', '3–5 m', 'Level 3 of 4']);
-    expect(screen.getByLabelText('Disaster: 76')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Disaster: 76, partial')).toBeOnTheScreen();
   });
 
   it('shows an unpublished layer without a level', async () => {

@@ -13,7 +13,13 @@ export function LevelMeter({ level }: { level: HazardLevel }): ReactElement {
   const colors = useColors();
   const isNarrow = useIsNarrow();
   return (
-    <View role="img" aria-label={t('hazards.level', { level })} className="flex-row items-center gap-2">
+    // A flattened view loses its label on Android and iOS.
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={t('hazards.level', { level })}
+      className="flex-row items-center gap-2"
+    >
       <View className="flex-row gap-[3px]">
         {SEGMENT_LEVELS.map((segmentLevel) => (
           <View

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { MAX_PHOTOS_PER_PICK } from '../../config/limits';
 import { useAddPhotos, type CameraIssue, type PhotoSource } from '../../hooks/useAddPhotos';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useAppContext';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useColors } from '../../theme/useColors';
@@ -20,6 +21,8 @@ function CameraNotice({ issue }: { issue: CameraIssue }): ReactElement {
   const { t } = useTranslation();
   const { links } = useServices();
   const runAction = useRunAction();
+  const message = t(`photos.${issue}.message`);
+  useAnnouncement(message);
   const settingsLink = {
     label: t('photos.openSettings'),
     onPress: () => void runAction(links.openSystemSettings),
@@ -29,7 +32,7 @@ function CameraNotice({ issue }: { issue: CameraIssue }): ReactElement {
       <Notice
         tone="accent"
         icon="camera-off-outline"
-        message={t(`photos.${issue}.message`)}
+        message={message}
         detail={t(`photos.${issue}.detail`)}
         action={issue === 'permissionDenied' ? settingsLink : undefined}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { ConfirmDialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
@@ -25,6 +26,8 @@ export function ViewerTopBar({
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const deleteDialog = useDisclosure();
+  const position = t('photos.position', { number: index + 1, total: photoCount });
+  useAnnouncement(position);
   return (
     <View className="absolute inset-x-0 top-0 bg-scrim" style={{ paddingTop: top }}>
       <View className="h-16 flex-row items-center gap-2 px-5">
@@ -36,7 +39,7 @@ export function ViewerTopBar({
           aria-live="polite"
           className="flex-1 text-center"
         >
-          {t('photos.position', { number: index + 1, total: photoCount })}
+          {position}
         </Text>
         <View className="w-11">
           {canDelete && (

@@ -22,14 +22,9 @@ function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessme
   const partialCaveat = isAxisPartial(axis, assessment) && t('common.partial');
   const tenureCaveat = assessment.property.landTenure === 'leasehold' && t('common.tenure.leasehold');
   const caveat = score !== null && (axis === 'value' ? tenureCaveat : partialCaveat);
+  const label = t('scores.axisLabel', { axis: name, score: score ?? t('common.unknown') });
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('scores.axisLabel', { axis: name, score: score ?? t('common.unknown') })}
-      accessibilityHint={caveat || undefined}
-      className="gap-1"
-    >
+    <View accessible role="group" aria-label={caveat ? `${label}, ${caveat}` : label} className="gap-1">
       <View className="flex-row items-center gap-1">
         <Icon name={AXIS_ICONS[axis]} size={15} color="muted" />
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
@@ -49,7 +44,7 @@ function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessme
         </Text>
       </View>
       {score === null ? (
-        <View className="h-1 rounded-full border border-dashed border-outline" />
+        <View className="h-1" />
       ) : (
         <ProgressBar percent={score} />
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Tag } from './Tag';
 import { Text } from './Text';
 
@@ -20,6 +21,8 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <View className="gap-1.5">
       <View className="min-h-[22px] flex-row flex-wrap items-center gap-x-2 px-0.5">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
@@ -23,6 +24,7 @@ interface NoticeProps {
 
 export function Notice({ message, detail, tone = 'neutral', icon, action }: NoticeProps): ReactElement {
   const { backgroundClass, foreground } = TONES[tone];
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View className={`flex-row gap-2.5 rounded-field px-3.5 py-3 ${backgroundClass}`}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />

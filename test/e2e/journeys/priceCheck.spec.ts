@@ -41,7 +41,7 @@ test('a pasted listing gets its zoning and hazards', async ({ preview }) => {
   await importListing(preview);
 
   await expect(preview.findText('Category 1 residential')).toBeVisible();
-  await expect(preview.findByRole('group', 'Disaster: 60')).toBeVisible();
+  await expect(preview.findByRole('group', 'Disaster: 60, partial')).toBeVisible();
 });
 
 test('the notebook survives a reload', async ({ preview }) => {

@@ -28,7 +28,7 @@ export function LocationSummary({ values }: { values: LocationFormValues }): Rea
   const actionLabel = t(values.selectedTown ? 'location.towns.change' : 'location.towns.choose');
 
   return (
-    <View aria-live="polite">
+    <View collapsable={false} aria-live="polite">
       <Notice
         tone={isComplete ? 'positive' : 'accent'}
         icon={isComplete ? 'map-marker-check-outline' : 'map-marker-question-outline'}
