@@ -24,6 +24,8 @@ function ValueText({ cell, isWide }: CellValueProps): ReactElement {
       // A figure shrinks under large system text instead of breaking between digits.
       numberOfLines={typeof cell.value === 'number' ? 1 : 3}
       adjustsFontSizeToFit
+      // iOS cannot shrink a fixed line height, so a frame rounded below it would reduce the font to 4 points.
+      style={{ lineHeight: undefined }}
       className="shrink text-center"
     >
       {cell.text}

@@ -34,6 +34,8 @@ export function FormTextField({ name, dependentField, ...textFieldProps }: FormT
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="done"
+      // The button above an iOS number pad is otherwise always in English.
+      inputAccessoryViewButtonLabel={t('common.done')}
       onBlur={onBlur}
       onChangeText={(text) => {
         onChange(text);
