@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +18,7 @@ import { Text } from './Text';
 const TOP_GAP = 24;
 const LIST_SNAP_POINTS = ['85%'];
 const ANIMATION = { duration: 250, easing: Easing.out(Easing.exp) };
-const UNMOUNT_DELAY_MS = ANIMATION.duration + 100;
+const SETTLE_DELAY_MS = ANIMATION.duration + 100;
 
 export interface SheetProps {
   title: string;
@@ -64,7 +64,7 @@ export function Sheet(props: SheetProps & SheetContentProps): ReactElement | nul
   // A timer, because the library reports no end of closing before its first layout or after a resize.
   useEffect(() => {
     if (isOpen || openCount === 0) return;
-    const timer = setTimeout(() => setOpenCount(0), UNMOUNT_DELAY_MS);
+    const timer = setTimeout(() => setOpenCount(0), SETTLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isOpen, openCount]);
 
@@ -88,12 +88,19 @@ function SheetPanel({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const [maxHeight, setMaxHeight] = useState<number>();
+  const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);
+
+  // After a resize, the library does not move a sheet that has become full height.
+  useEffect(() => {
+    if (!isOpen) return;
+    const timer = setTimeout(() => sheetRef.current?.expand(), SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, windowHeight]);
 
   function requestClose(): void {
     if (isOpen) onClose();
@@ -115,7 +122,6 @@ function SheetPanel({
       aria-modal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={requestClose}
-      onLayout={({ nativeEvent }) => setMaxHeight(nativeEvent.layout.height - insets.top - TOP_GAP)}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
       {/* The library's backdrop ignores taps once the sheet is dragged out of view, and always in a browser. */}
@@ -128,9 +134,7 @@ function SheetPanel({
         enablePanDownToClose
         enableDynamicSizing={!hasOwnList}
         snapPoints={hasOwnList ? LIST_SNAP_POINTS : undefined}
-        topInset={insets.top}
-        // The gap is not part of `topInset`, because the library skips a move to position 0 after a resize.
-        maxDynamicContentSize={maxHeight}
+        topInset={insets.top + TOP_GAP}
         animationConfigs={ANIMATION}
         backdropComponent={renderBackdrop}
         backgroundComponent={null}
