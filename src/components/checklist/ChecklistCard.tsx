@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_RATING } from '../../config/limits';
 import { countMarks } from '../../domain/checklist/checklist';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Property } from '../../types/property.types';
@@ -17,9 +18,7 @@ export function ChecklistCard({ property: { id, checklist, rating } }: { propert
   return (
     <LinkCard
       title={t('checklist.title')}
-      accessory={
-        rating !== null && <Tag tone="accent" icon="star" label={t('checklist.ratingValue', { rating })} />
-      }
+      accessory={rating !== null && <Tag tone="accent" icon="star" label={`${rating}/${MAX_RATING}`} />}
       onPress={() => navigation.navigate('Checklist', { propertyId: id })}
     >
       {checkedCount === 0 ? (

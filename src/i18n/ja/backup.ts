@@ -60,7 +60,7 @@ export const backup: typeof english = {
       '空き容量が足りないため、読み込みが途中で止まりました。容量を空けてからもう一度お試しください。',
     doneTitle: '読み込みました',
     donePartlyTitle: '一部を読み込みました',
-    doneMessage: '追加・更新：{{summary}}',
+    doneMessage: '{{summary}}を\n追加・更新しました。',
     propertyCount_one: '物件{{count}}件',
     propertyCount_other: '物件{{count}}件',
     noteCount_one: 'メモ{{count}}件',

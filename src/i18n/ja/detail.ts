@@ -44,7 +44,7 @@ export const detail: typeof english = {
     offline: 'オンラインに戻ると自動で取得します。',
     keyMissing: '公的データの取得には、国土交通省の無料APIキーが必要です。',
     keyRejected: '有効なAPIキーが登録されると取得します。',
-    error: 'データを取得できませんでした',
+    error: '取得に失敗しました',
     errorMessage:
       '国土交通省のサービスから正しい応答がありませんでした。取得できるまでは「不明」として扱います。',
   },

@@ -35,7 +35,7 @@ export const flags: typeof english = {
   },
   kinds: {
     waterReach: {
-      title: 'この階まで浸水するおそれ',
+      title: 'この階も浸水のおそれ',
       reason: '{{hazards}}で想定される浸水深が{{floor}}に達するおそれがあります。',
       question: '過去に浸水したことはありますか？電気室の位置、止水板や水災保険の有無も教えてください。',
     },

@@ -1,4 +1,4 @@
-import { ANIMATION_MS, locateHeading } from '../support/stateSteps';
+import { locateHeading } from '../support/stateSteps';
 
 const openCompare = ({ openTab }) => openTab('Compare');
 
@@ -9,8 +9,6 @@ async function openSelection(preview) {
 
 async function toggleProperties(preview, names) {
   await openSelection(preview);
-  // A click while the sheet slides in makes the browser scroll the sheet's container.
-  await preview.page.waitForTimeout(ANIMATION_MS);
   for (const name of names) await preview.findByRole('checkbox', new RegExp(name)).click();
 }
 

@@ -1,5 +1,3 @@
-export const ANIMATION_MS = 600;
-
 const TOAST_DURATION_MS = 3_000;
 
 /** Returns a `scrollTo` for the heading whose string is `titleKey`. */

@@ -2,8 +2,8 @@ import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { NARROW_SCREEN_WIDTH } from '../../../src/theme/tokens';
 import path from 'node:path';
-import { ANIMATION_MS } from './stateSteps';
 
+const ANIMATION_MS = 600;
 const STATES_DIRECTORY = path.join(__dirname, '../states');
 const SHORT_PHONE_HEIGHT = 640;
 const REGULAR_PHONE_HEIGHT = 844;
@@ -35,6 +35,10 @@ export async function applyAppearance(preview, state, { colorScheme, width }) {
   const phoneHeight = width < NARROW_SCREEN_WIDTH ? SHORT_PHONE_HEIGHT : REGULAR_PHONE_HEIGHT;
   await page.setViewportSize({ width, height: state.height ?? phoneHeight });
   await page.waitForTimeout(ANIMATION_MS);
+  // A click while a sheet slides in makes the browser scroll the sheet's container, which a phone never does.
+  await page
+    .locator('[role=dialog] > div')
+    .evaluateAll((containers) => containers.forEach((container) => container.scrollTo(0, 0)));
 }
 
 export async function scrollToSubject(preview, state) {
