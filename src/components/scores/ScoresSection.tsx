@@ -43,11 +43,7 @@ function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessme
           {score ?? t('common.unknown')}
         </Text>
       </View>
-      {score === null ? (
-        <View className="h-1" />
-      ) : (
-        <ProgressBar percent={score} />
-      )}
+      {score === null ? <View className="h-1" /> : <ProgressBar percent={score} />}
     </View>
   );
 }
