@@ -36,8 +36,9 @@ test('a loan, a checklist and a price cut reach Compare and the CSV', async ({ p
   // ¥71,800,000 × 75% over 300 months is ¥179,500, plus fees of ¥15,000 and ¥16,500.
   await expect(findByRole('img', /^Monthly total, パークサイド木場: ¥211,000/)).toBeVisible();
   await expect(findByRole('img', /^Viewing concerns, パークサイド木場: 2/)).toBeVisible();
-  await expect(findByRole('img', /^Asking price, パークサイド木場: ¥71\.8M/)).toBeVisible();
+  await expect(findByRole('img', /^Asking price, パークサイド木場: ¥71,800,000/)).toBeVisible();
 
+  await pressButton('Share comparison');
   const { buffer } = await downloadFile(page, () => pressButton('Export CSV'));
   const rows = Papa.parse(buffer.toString('utf8')).data;
   const columnIndex = rows[0].indexOf('パークサイド木場');
