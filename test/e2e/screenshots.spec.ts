@@ -1,5 +1,5 @@
 import { test } from './support/preview';
-import { applyAppearance, reachState, scrollToSubject, STATES } from './support/states';
+import { ANIMATION_MS, applyAppearance, reachState, scrollToSubject, STATES } from './support/states';
 
 const LARGE_TEXT_SCALE = 1.3;
 const APPEARANCES = [
@@ -33,7 +33,10 @@ for (const language of ['en', 'ja']) {
         await reachState(preview, state);
         for (const appearance of APPEARANCES) {
           await applyAppearance(preview, state, appearance);
-          if (appearance.textScale) await preview.page.evaluate(scaleText, appearance.textScale);
+          if (appearance.textScale) {
+            await preview.page.evaluate(scaleText, appearance.textScale);
+            await preview.page.waitForTimeout(ANIMATION_MS);
+          }
           await scrollToSubject(preview, state);
           await preview.page.screenshot({
             path: `screenshots/${state.id}/${language}-${appearance.name}.png`,

@@ -30,7 +30,9 @@ export function ChecklistCard({ property: { id, checklist, rating } }: { propert
             <Text variant="caption" tone="muted" className="grow">
               {t('checklist.progress', { checkedCount, topicCount })}
             </Text>
-            <MarkTags checklist={checklist} />
+            <View className="flex-row gap-1.5">
+              <MarkTags checklist={checklist} />
+            </View>
           </View>
         </>
       )}

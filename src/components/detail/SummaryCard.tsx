@@ -14,13 +14,14 @@ import { Text, type TextVariant } from '../ui/Text';
 import { KeyFacts } from './KeyFacts';
 import { StatusSheet } from './StatusSheet';
 
-const LONG_PRICE_LENGTH = 12;
+const LONG_PRICE_LENGTH = 13;
+const NARROW_LONG_PRICE_LENGTH = 12;
 const LONG_NAME_LENGTH = 28;
 
 /** The largest size at which the price fits beside the score ring. */
 function getPriceVariant(priceText: string, isNarrow: boolean): TextVariant {
-  if (!isNarrow) return 'display';
-  return priceText.length < LONG_PRICE_LENGTH ? 'screenTitle' : 'figure';
+  if (priceText.length >= (isNarrow ? NARROW_LONG_PRICE_LENGTH : LONG_PRICE_LENGTH)) return 'figure';
+  return isNarrow ? 'screenTitle' : 'display';
 }
 
 export function SummaryCard({ assessment }: { assessment: Assessment }): ReactElement {

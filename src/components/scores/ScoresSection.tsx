@@ -29,18 +29,14 @@ function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessme
         <Icon name={AXIS_ICONS[axis]} size={15} color="muted" />
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
           <Text>{name}</Text>
-          {caveat && (
+          {(caveat || score === null) && (
             <Text variant="tag" isBold tone="accentText">
-              {caveat}
+              {caveat || t('common.unknown')}
             </Text>
           )}
         </View>
-        <Text
-          variant={score === null ? 'caption' : 'body'}
-          isBold={score !== null}
-          tone={score === null ? 'muted' : 'heading'}
-        >
-          {score ?? t('common.unknown')}
+        <Text isBold tone={score === null ? 'muted' : 'heading'}>
+          {score ?? '–'}
         </Text>
       </View>
       {score === null ? <View className="h-1" /> : <ProgressBar percent={score} />}

@@ -1,7 +1,7 @@
 import type { checklist as english } from '../en/checklist';
 
 export const checklist: typeof english = {
-  title: '内見チェックリスト',
+  title: '内見チェック',
   prompt: '当日に見ておきたい{{topicCount}}項目',
   progress: '{{checkedCount}}/{{topicCount}}項目を確認済み',
   instruction: 'もう一度タップで取り消し',

@@ -11,7 +11,7 @@ export const priceHistory: typeof english = {
   remove: {
     hint: '誤って入力した価格は削除できます。',
     label: '{{date}}の{{price}}を削除',
-    title: 'この価格を削除しますか？',
+    title: '価格を削除しますか？',
     message: '{{date}}の{{price}}を履歴から削除します。',
     latestMessage: '{{date}}の{{price}}を削除し、販売価格を{{previousPrice}}に戻します。',
     confirm: '削除する',
@@ -29,7 +29,7 @@ export const priceHistory: typeof english = {
     apply_other: '{{count}}項目を反映',
     keep: '今の内容のままにする',
     applied: '掲載内容を反映しました',
-    endedTitle: '掲載が終了しているようです',
+    endedTitle: '掲載が終了したようです',
     endedMessage:
       '成約や売り止めのほか、別のURLで再掲載された可能性もあります。不動産会社にご確認ください。登録内容は変更していません。',
     archive: 'この物件をアーカイブ',

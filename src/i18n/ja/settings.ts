@@ -81,7 +81,7 @@ export const settings: typeof english = {
   cache: {
     title: '公的データを消去',
     subtitle: 'メモと写真は残ります',
-    confirmTitle: '公的データを消去しますか？',
+    confirmTitle: '公的データを\n消去しますか？',
     confirmMessage:
       '相場・用途地域・ハザードを消去し、通信できるときに取得し直します。それまでスコアは一部のみになります。物件・メモ・写真は残ります。',
     confirm: '消去する',

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { NARROW_SCREEN_WIDTH } from '../../../src/theme/tokens';
 import path from 'node:path';
 
-const ANIMATION_MS = 600;
+export const ANIMATION_MS = 600;
 const STATES_DIRECTORY = path.join(__dirname, '../states');
 const SHORT_PHONE_HEIGHT = 640;
 const REGULAR_PHONE_HEIGHT = 844;
