@@ -1,5 +1,8 @@
 import { memoize } from 'es-toolkit';
 
+export const YEN_PER_MAN = 10_000;
+export const YEN_PER_OKU = 100_000_000;
+
 // Constructing an Intl.NumberFormat is slow on Hermes.
 const getNumberFormat = memoize(
   (maximumFractionDigits: number) => new Intl.NumberFormat('en-US', { maximumFractionDigits }),

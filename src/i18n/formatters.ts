@@ -1,10 +1,8 @@
 import dayjs from 'dayjs';
-import { formatNumber } from './formatNumber';
+import { formatNumber, YEN_PER_MAN, YEN_PER_OKU } from './formatNumber';
 import type { Language } from './language';
 
-const YEN_PER_MAN = 10_000;
 const YEN_PER_MILLION = 1_000_000;
-const YEN_PER_OKU = 100_000_000;
 const YEN_PER_BILLION = 1_000_000_000;
 
 /** Amounts are non-negative; prefix `formatSign` for a difference. */

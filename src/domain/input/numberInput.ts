@@ -1,9 +1,6 @@
 import { MAX_NUMBER_INPUT_LENGTH } from '../../config/limits';
-import { formatNumber } from '../../i18n/formatNumber';
+import { formatNumber, YEN_PER_MAN, YEN_PER_OKU } from '../../i18n/formatNumber';
 import { normalizeForSearch } from '../../utils/text';
-
-const YEN_PER_MAN = 10_000;
-const YEN_PER_OKU = 100_000_000;
 
 /** A comma must separate groups of three digits, so that a mistyped `12,00` is refused. */
 const DECIMAL = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+`;
