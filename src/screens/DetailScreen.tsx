@@ -7,6 +7,7 @@ import { DetailTopBar } from '../components/detail/DetailTopBar';
 import { PropertyCover } from '../components/property/PropertyCover';
 import { useArchivedPropertyFetch } from '../hooks/useArchivedPropertyFetch';
 import { useAssessment } from '../hooks/useAssessment';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useRefreshProperty } from '../hooks/useRefreshProperty';
 import type { ScreenProps } from '../types/navigation.types';
 
@@ -17,18 +18,11 @@ const SOLID_BAR_OFFSET = 128;
 export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement | null {
   const { propertyId } = route.params;
   const assessment = useAssessment(propertyId);
-  const refreshProperty = useRefreshProperty(propertyId);
+  const pullToRefresh = usePullToRefresh(useRefreshProperty(propertyId));
   const { top } = useSafeAreaInsets();
   const [isOverCover, setIsOverCover] = useState(true);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   useArchivedPropertyFetch(propertyId);
   if (assessment === null) return null;
-
-  async function refreshFromPull(): Promise<void> {
-    setIsRefreshing(true);
-    await refreshProperty();
-    setIsRefreshing(false);
-  }
 
   return (
     <View className="flex-1 bg-page">
@@ -36,13 +30,7 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement | n
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsOverCover(nativeEvent.contentOffset.y < SOLID_BAR_OFFSET)}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            progressViewOffset={top}
-            onRefresh={() => void refreshFromPull()}
-          />
-        }
+        refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={top} />}
       >
         <View style={{ height: COVER_HEIGHT + top }}>
           <PropertyCover

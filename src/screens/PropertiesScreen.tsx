@@ -17,6 +17,7 @@ import { TabScreen } from '../components/ui/Screen';
 import { listProperties, type StatusFilter } from '../domain/list/listProperties';
 import { useActions, useNotebook } from '../hooks/useAppContext';
 import { useAssessments } from '../hooks/useAssessment';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useRunAction } from '../hooks/useRunAction';
 import { PAGE_PADDING } from '../theme/tokens';
 import type { Assessment } from '../types/score.types';
@@ -38,18 +39,12 @@ export function PropertiesScreen(): ReactElement {
   const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
   // `null` while the search field is hidden.
   const [typedText, setTypedText] = useState<string | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const pullToRefresh = usePullToRefresh(() => runAction(retryFetches));
   const searchText = useDeferredValue(typedText ?? '');
   const listedAssessments = useMemo(
     () => listProperties(assessments, { statusFilter, searchText, sort }),
     [assessments, statusFilter, searchText, sort],
   );
-
-  async function refreshFromPull(): Promise<void> {
-    setIsRefreshing(true);
-    await runAction(retryFetches);
-    setIsRefreshing(false);
-  }
 
   function clearFilters(): void {
     setTypedText(null);
@@ -101,8 +96,7 @@ export function PropertiesScreen(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        refreshing={isRefreshing}
-        onRefresh={() => void refreshFromPull()}
+        {...pullToRefresh}
         contentContainerStyle={styles.listContent}
         ListEmptyComponent={
           <MessageCard
