@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,13 +16,18 @@ import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
 import { ScoreNotices } from './ScoreNotices';
 
+/** Why a known score may be too high. */
+function describeCaveat(axis: ScoreAxis, assessment: Assessment, t: TFunction): string | null {
+  if (axis === 'value' && assessment.property.landTenure === 'leasehold') return t('common.tenure.leasehold');
+  return isAxisPartial(axis, assessment) ? t('common.partial') : null;
+}
+
 function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessment }): ReactElement {
   const { t } = useTranslation();
   const score = assessment.scores[axis];
   const name = t(`common.axis.${axis}`);
-  const partialCaveat = isAxisPartial(axis, assessment) && t('common.partial');
-  const tenureCaveat = assessment.property.landTenure === 'leasehold' && t('common.tenure.leasehold');
-  const caveat = score !== null && (axis === 'value' ? tenureCaveat : partialCaveat);
+  const caveat = score === null ? null : describeCaveat(axis, assessment, t);
+  const remark = score === null ? t('common.unknown') : caveat;
   const label = t('scores.axisLabel', { axis: name, score: score ?? t('common.unknown') });
   return (
     <View accessible role="group" aria-label={caveat ? `${label}, ${caveat}` : label} className="gap-1">
@@ -29,9 +35,9 @@ function AxisScore({ axis, assessment }: { axis: ScoreAxis; assessment: Assessme
         <Icon name={AXIS_ICONS[axis]} size={15} color="muted" />
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
           <Text>{name}</Text>
-          {(caveat || score === null) && (
+          {remark !== null && (
             <Text variant="tag" isBold tone="accentText">
-              {caveat || t('common.unknown')}
+              {remark}
             </Text>
           )}
         </View>

@@ -27,8 +27,8 @@ export function isAxisPartial(axis: ScoreAxis, assessment: Assessment): boolean 
   return listMissingInputs(axis, assessment).length > 0;
 }
 
-export function areHazardsPartial({ knownHazardCount }: Assessment): boolean {
-  return knownHazardCount < HAZARD_KINDS.length;
+export function areHazardsPartial(assessment: Assessment): boolean {
+  return isAxisPartial('disaster', assessment);
 }
 
 /** Any missing input can raise the overall score. */
